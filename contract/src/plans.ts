@@ -32,15 +32,24 @@ export const FREE_ENTITLEMENT: Entitlement = {
   source: null,
 };
 
-/** Returns true if `entitlement` unlocks Pro at `time`. */
-export function isProEntitlement(entitlement: Entitlement, time: Date): boolean {
-  const { plan, status, currentPeriodEnd } = entitlement;
+/** Returns the time, in epoch milliseconds, at which `entitlement` stops unlocking Pro. */
+export function getProEndTime({ plan, status, currentPeriodEnd }: Entitlement): number {
   if (plan === "lifetime") {
-    return true;
+    return Infinity;
   }
   if (plan === "free" || status === "expired" || currentPeriodEnd === null) {
-    return false;
+    return -Infinity;
   }
   const extensionMs = status === "grace" ? GRACE_PERIOD_MS : 0;
-  return time.getTime() < Date.parse(currentPeriodEnd) + extensionMs;
+  return Date.parse(currentPeriodEnd) + extensionMs;
+}
+
+/** Returns true if `entitlement` unlocks Pro at `time`. */
+export function isProEntitlement(entitlement: Entitlement, time: Date): boolean {
+  return time.getTime() < getProEndTime(entitlement);
+}
+
+/** Returns true if the store will charge for `entitlement` again, which blocks account deletion. */
+export function isRenewingSubscription({ source, status }: Entitlement): boolean {
+  return source === "subscription" && (status === "active" || status === "grace");
 }
