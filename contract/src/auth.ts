@@ -43,7 +43,10 @@ export function normalizeSignInCode(text: string): string {
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-const signInCodeSchema = z.string().overwrite(normalizeSignInCode).length(SIGN_IN_CODE_LENGTH);
+export const signInCodeSchema = z
+  .string()
+  .overwrite(normalizeSignInCode)
+  .length(SIGN_IN_CODE_LENGTH);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });
