@@ -1,0 +1,23 @@
+/** Something wrong with a model's reply. Any problem causes the one retry. */
+export type Problem = {
+  /** A `fatal` problem rejects the reply. Of two usable replies, the one with less wrong is kept. */
+  severity: "fatal" | "major" | "minor";
+  /** Names the problem in error messages and logs. */
+  code: string;
+  /** Tells the model what to correct. It may quote the user's text, so it is never logged. */
+  correction: string;
+};
+
+/** What a caller made of a reply, and the problems that it found. */
+export type Review<Result> = { result: Result; problems: Problem[] };
+
+const PENALTY_BY_SEVERITY = { fatal: Infinity, major: 100, minor: 1 };
+
+export function isFatal(problem: Problem): boolean {
+  return problem.severity === "fatal";
+}
+
+/** Returns a number by which replies are ranked. Lower is better. */
+export function getPenalty(problems: Problem[]): number {
+  return problems.reduce((sum, { severity }) => sum + PENALTY_BY_SEVERITY[severity], 0);
+}
