@@ -1,0 +1,86 @@
+import { BadRequestError } from "openai";
+import { z } from "zod";
+
+import type { Config } from "../config";
+import { ApiError } from "../http/api-error";
+import { callModelServer, createModelClient } from "./client";
+
+const transcriptionSchema = z.object({
+  text: z.string(),
+  /** A name from whisper.cpp ("hindi"), or a code from vLLM ("hi"). */
+  language: z.string().nullish(),
+  /** vLLM gives no `no_speech_prob`. */
+  segments: z.array(z.object({ text: z.string(), no_speech_prob: z.number().nullish() })).nullish(),
+  /** Keyed by language code. Only whisper.cpp gives them. */
+  language_probabilities: z.record(z.string(), z.number()).optional(),
+});
+export type Transcription = z.infer<typeof transcriptionSchema>;
+
+type TranscriptionRequest = {
+  file: File;
+  /** Whisper's code. Without it, the server detects the language. */
+  languageCode?: string;
+  /** Text that the model continues, in the same script. */
+  prompt?: string;
+  signal: AbortSignal;
+};
+
+export type Transcriber = {
+  transcribeAudio: (request: TranscriptionRequest) => Promise<Transcription>;
+};
+
+/**
+ * By default whisper.cpp splits segments at 60 bytes, even inside a word or a UTF-8 sequence, and
+ * drops `no_speech_prob` from all but the first part. No segment reaches this length.
+ */
+const MAX_SEGMENT_BYTES = 100_000;
+
+export function createTranscriber(config: Config): Transcriber | null {
+  const { STT_BASE_URL: baseUrl, STT_MODEL: model } = config;
+  if (baseUrl === undefined || model === undefined) {
+    return null;
+  }
+  const client = createModelClient({ baseUrl, timeoutMs: config.INFERENCE_TIMEOUT_MS });
+
+  const sendAudio = (request: TranscriptionRequest, language?: string): Promise<unknown> => {
+    const { file, languageCode, prompt, signal } = request;
+    // vLLM ignores fields that it does not know.
+    const whisperCppFields = {
+      max_len: MAX_SEGMENT_BYTES,
+      // The probabilities cost an extra encoder pass, and only detection uses them.
+      no_language_probabilities: languageCode === undefined ? undefined : true,
+    };
+    return client.audio.transcriptions.create(
+      { model, file, language, prompt, response_format: "verbose_json", ...whisperCppFields },
+      { signal },
+    );
+  };
+
+  // whisper.cpp assumes English unless `language` is "auto". vLLM refuses "auto" before it decodes
+  // the audio, and detects the language when the field is absent.
+  const sendAudioForDetection = async (request: TranscriptionRequest): Promise<unknown> => {
+    try {
+      return await sendAudio(request, "auto");
+    } catch (error) {
+      if (error instanceof BadRequestError) {
+        return sendAudio(request);
+      }
+      throw error;
+    }
+  };
+
+  return {
+    transcribeAudio: async (request) => {
+      const { languageCode, signal } = request;
+      const response = await callModelServer(signal, () =>
+        languageCode ? sendAudio(request, languageCode) : sendAudioForDetection(request),
+      );
+      // whisper.cpp 1.8 answers 200 with `{"error"}` for audio that it cannot decode.
+      const result = transcriptionSchema.safeParse(response);
+      if (!result.success) {
+        throw new ApiError("inference_failed", "the response of STT_BASE_URL has no transcript");
+      }
+      return result.data;
+    },
+  };
+}
