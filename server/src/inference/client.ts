@@ -2,7 +2,6 @@ import type { FastifyReply } from "fastify";
 import OpenAI, { APIConnectionError, APIConnectionTimeoutError, APIError } from "openai";
 
 import { ApiError } from "../http/api-error";
-import { createDisconnectSignal } from "../http/disconnect-signal";
 
 type ClientSettings = { baseUrl: string; apiKey?: string; timeoutMs: number };
 
@@ -35,9 +34,20 @@ export function createDeadlineSignal(reply: FastifyReply, timeoutMs: number): Ab
   const controller = new AbortController();
   const timer = setTimeout(() => {
     controller.abort(new ApiError("inference_timeout", `inference exceeded ${timeoutMs} ms`));
-  }, timeoutMs).unref();
-  reply.raw.once("close", () => clearTimeout(timer));
-  return AbortSignal.any([controller.signal, createDisconnectSignal(reply)]);
+  }, timeoutMs);
+
+  const handleClose = (): void => {
+    clearTimeout(timer);
+    if (!reply.raw.writableEnded) {
+      controller.abort(new ApiError("invalid_request", "the client closed the connection"));
+    }
+  };
+  if (reply.raw.destroyed) {
+    handleClose();
+  } else {
+    reply.raw.once("close", handleClose);
+  }
+  return controller.signal;
 }
 
 function toInferenceError(cause: unknown): ApiError {
