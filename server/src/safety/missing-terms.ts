@@ -1,0 +1,70 @@
+import { ALLERGENS, getBaseTag, hasLexicon, type Flag, type Mode } from "@lehja/contract";
+
+import { findTerms, type TermMatch } from "./lexicon/find-terms";
+import { MEDICAL_ALLERGENS, getBaseCategory } from "./lexicon/lexicon-file";
+import { dropDuplicateFlags } from "./merge-flags";
+import { getSentenceIndexes } from "./sentences";
+import { getFlaggedCategories } from "./term-flags";
+import type { TextPair } from "./text-pair";
+
+const STATEMENT_CATEGORIES = new Set<string>(["allergy", ...ALLERGENS, ...MEDICAL_ALLERGENS]);
+
+function isAllergyWord(match: TermMatch): boolean {
+  return match.category === "allergy";
+}
+
+/** Returns the words that state an allergy in `text`, and the allergens that they refer to. */
+function findAllergyStatement(text: string, lang: string): TermMatch[] {
+  const matches = findTerms(text, lang).filter(
+    (match) => !match.isRelated && STATEMENT_CATEGORIES.has(match.category),
+  );
+  if (!matches.some(isAllergyWord)) {
+    return [];
+  }
+  const offsets = matches.map((match) => match.start);
+  const sentenceIndexes = getSentenceIndexes(text, offsets);
+  const allergySentenceIndexes = new Set(
+    matches.flatMap((match, index) => (isAllergyWord(match) ? sentenceIndexes[index] : [])),
+  );
+  const sameSentenceMatches = matches.filter((_, index) =>
+    allergySentenceIndexes.has(sentenceIndexes[index]),
+  );
+  // "Does this have peanuts? I am allergic." names its allergen in another sentence.
+  return sameSentenceMatches.every(isAllergyWord) ? matches : sameSentenceMatches;
+}
+
+/** Returns the terms of `statement` that have no equivalent among `targetCategories`. */
+function findUntranslatedTerms(statement: TermMatch[], targetCategories: Set<string>): TermMatch[] {
+  const isTranslated = (match: TermMatch): boolean => targetCategories.has(match.category);
+  // A word for several allergens, such as "shellfish", is translated if any of them is.
+  const translatedAllergens = new Set(
+    statement
+      .filter((match) => !isAllergyWord(match) && isTranslated(match))
+      .map(({ span }) => span),
+  );
+  return statement.filter((match) =>
+    isAllergyWord(match) ? !isTranslated(match) : !translatedAllergens.has(match.span),
+  );
+}
+
+/** Flags each word of an allergy stated in the source that the translation has no equivalent for. */
+export function findMissingTerms(pair: TextPair, mode: Mode): Flag[] {
+  const hasLexicons = hasLexicon(getBaseTag(pair.sourceLang)) && hasLexicon(pair.targetLang);
+  if (!hasLexicons || !getFlaggedCategories(mode).includes("allergy")) {
+    return [];
+  }
+  const statement = findAllergyStatement(pair.sourceText, pair.sourceLang);
+  if (statement.length === 0) {
+    return [];
+  }
+  const targetCategories = new Set(
+    findTerms(pair.targetText, pair.targetLang).map((match) => getBaseCategory(match.category)),
+  );
+  const flags = findUntranslatedTerms(statement, targetCategories).map<Flag>(({ span }) => ({
+    kind: "critical",
+    category: "term_missing",
+    span,
+    message: "The source states an allergy, and the translation may have lost this part of it.",
+  }));
+  return dropDuplicateFlags(flags);
+}
