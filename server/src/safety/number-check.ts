@@ -1,0 +1,129 @@
+import type { Flag } from "@lehja/contract";
+
+import { readQuantities, type Quantity } from "./numbers/quantities";
+import { areUnitsIn, DOSE_FORMS, DOSE_UNITS, type Unit } from "./numbers/terms";
+import { readTokens } from "./numbers/tokens";
+import { findUnmatchedQuantities } from "./numbers/unmatched-quantities";
+import { getVocabulary } from "./numbers/vocabulary";
+import type { TextPair } from "./text-pair";
+
+/** The numbers of the source or of the translation. */
+type TextNumbers = {
+  quantities: Quantity[];
+  /** Every unit in the text, with or without a number. */
+  units: Set<Unit>;
+  hasNumberWords: boolean;
+};
+
+function readNumbers(pair: TextPair, side: "source" | "target"): TextNumbers {
+  const isSource = side === "source";
+  const text = isSource ? pair.sourceText : pair.targetText;
+  const vocabulary = getVocabulary(isSource ? pair.sourceLang : pair.targetLang);
+  const otherVocabulary = getVocabulary(isSource ? pair.targetLang : pair.sourceLang);
+  const tokens = readTokens(text, vocabulary);
+  const isScaleOptional = !otherVocabulary.hasNumberWords;
+  return {
+    quantities: readQuantities(text, tokens, { vocabulary, isSource, isScaleOptional }),
+    units: new Set(tokens.flatMap(({ kind, units }) => (kind === "unit" ? units : []))),
+    hasNumberWords: vocabulary.hasNumberWords,
+  };
+}
+
+/** Translations add and drop a one freely: "a tablet", "1 गोली", "गोली". */
+function isArticle({ values, units }: Quantity): boolean {
+  return values[0] === 1 && !areUnitsIn(units, DOSE_UNITS);
+}
+
+function isDose(quantity: Quantity): boolean {
+  return areUnitsIn(quantity.units, [...DOSE_UNITS, ...DOSE_FORMS]) && !isArticle(quantity);
+}
+
+function lacksDoseUnit({ units }: Quantity, otherText: TextNumbers): boolean {
+  return areUnitsIn(units, DOSE_UNITS) && !units.some((unit) => otherText.units.has(unit));
+}
+
+/** Returns what `quantity` counts. Two unmatched numbers that count the same thing conflict. */
+function listCountedUnits(quantity: Quantity): (Unit | "none")[] {
+  if (quantity.form === "implied") {
+    return [];
+  }
+  if (quantity.units.length > 0) {
+    return quantity.units;
+  }
+  return quantity.form === "digits" || !isArticle(quantity) ? ["none"] : [];
+}
+
+/** A spelled number without a unit can vanish in a good translation: "the two of us". */
+function isRequired(quantity: Quantity, target: TextNumbers): boolean {
+  switch (quantity.form) {
+    case "digits":
+      return true;
+    case "words":
+      return target.hasNumberWords && quantity.units.length > 0 && !isArticle(quantity);
+    case "implied":
+      // A month's name is a number only where the translation numbers its months: "3月".
+      return quantity.units.some((unit) => target.units.has(unit));
+  }
+}
+
+/** Returns the source's quantities that the translation changed or dropped. */
+function findChanged(
+  source: TextNumbers,
+  target: TextNumbers,
+  missing: Set<Quantity>,
+  added: Set<Quantity>,
+): Quantity[] {
+  const addedUnits = new Set([...added].flatMap(listCountedUnits));
+  return source.quantities.filter((quantity) => {
+    if (!missing.has(quantity)) {
+      return target.hasNumberWords && lacksDoseUnit(quantity, target);
+    }
+    const hasConflict = listCountedUnits(quantity).some((unit) => addedUnits.has(unit));
+    return hasConflict || isRequired(quantity, target);
+  });
+}
+
+/** Returns the translation's quantities that nothing in the source accounts for. */
+function findInvented(source: TextNumbers, target: TextNumbers, added: Set<Quantity>): Quantity[] {
+  if (!source.hasNumberWords) {
+    // Any number may be spelled in the source, but a dose would have left its unit there.
+    return [...added].filter((quantity) => lacksDoseUnit(quantity, source));
+  }
+  return target.quantities.filter((quantity) => {
+    if (!added.has(quantity)) {
+      return lacksDoseUnit(quantity, source);
+    }
+    // A zero may translate "no" or "none".
+    const isPlainWord = isArticle(quantity) || quantity.values[0] === 0;
+    return isDose(quantity) || (quantity.form === "digits" && !isPlainWord);
+  });
+}
+
+function createFlags(quantities: Quantity[], describeSpan: (span: string) => string): Flag[] {
+  return [...new Set(quantities.map(({ span }) => span))].map((span) => ({
+    kind: "critical",
+    category: "number_mismatch",
+    span,
+    message: describeSpan(span),
+  }));
+}
+
+/**
+ * Returns a flag for each number or dose unit of the source that the translation changed or dropped.
+ * If there is none, it returns one for each that the translation invented, with the translation's span.
+ */
+export function findNumberMismatches(pair: TextPair): Flag[] {
+  const source = readNumbers(pair, "source");
+  const target = readNumbers(pair, "target");
+  const { missing, added } = findUnmatchedQuantities(source.quantities, target.quantities);
+
+  const changed = findChanged(source, target, missing, added);
+  if (changed.length > 0) {
+    return createFlags(changed, (span) => `"${span}" is missing or different in the translation.`);
+  }
+  const invented = findInvented(source, target, added);
+  return createFlags(
+    invented,
+    (span) => `The translation says "${span}", but the original does not.`,
+  );
+}
