@@ -29,7 +29,7 @@ type HeldRequest = {
 };
 
 /** Each `queue…` and `hold…` call applies to one later request on its path, in call order. */
-export type FakeModelServer = {
+type FakeModelServer = {
   baseUrl: string;
   /** The latest requests on every path, oldest first. */
   requests: LoggedRequest[];

@@ -10,10 +10,10 @@ import { MIN_DETECTION_CONFIDENCE, type LanguageDetector } from "../detection/la
 import { ApiError } from "../http/api-error";
 import { UNDETERMINED, type TranslationReply } from "./translation-reply";
 
-export type SourceLanguage = { tag: string; confidence: number };
+type SourceLanguage = { tag: string; confidence: number };
 
 /** The detector's candidates for a text whose language the model must identify. */
-export type UnknownLanguage = { tag: null; candidates: string[] };
+type UnknownLanguage = { tag: null; candidates: string[] };
 
 const MAX_CANDIDATE_COUNT = 5;
 const LETTER = /\p{L}/u;

@@ -15,7 +15,7 @@ import { reviewText } from "./text-review";
 import { getTokenLimit } from "./token-limit";
 import { getTranslationFormat, type TranslationReply } from "./translation-reply";
 
-export type TranslationResult = Omit<TranslateResponse, "explanation" | "left">;
+type TranslationResult = Omit<TranslateResponse, "explanation" | "left">;
 
 /** For the JSON syntax and the flags. */
 const OVERHEAD_TOKENS = 768;
