@@ -89,13 +89,16 @@ export function scoreSharedScript(
   const isDecided = Math.max(...fastTextScores.values()) >= DECISIVE_PROBABILITY;
   const cld3Scores = isDecided ? fastTextScores : classifyWithCld3(text);
 
+  // One short word such as "par" or "di" is often a coincidence in plain ASCII.
+  const hasWordVote = maxWordCount > 1 || /[^ -~]/.test(text);
+
   function getScore(tag: string): number {
     const classifierScore =
       tag === homeLang && POORLY_CLASSIFIED_TAGS.includes(tag)
         ? WEIGHTS.fastText + WEIGHTS.cld3
         : WEIGHTS.fastText * (fastTextScores.get(tag) ?? 0) +
           WEIGHTS.cld3 * (cld3Scores.get(tag) ?? 0);
-    const wordScore = leaders.includes(tag) ? WEIGHTS.commonWords : 0;
+    const wordScore = hasWordVote && leaders.includes(tag) ? WEIGHTS.commonWords : 0;
     const homeScore = isHinted(tag, homeLang) ? WEIGHTS.homeLanguage : 0;
     const score = Math.min(1, classifierScore + wordScore + homeScore);
     return isDoubtful(tag, sample, wordCounts) ? score * DOUBT_FACTOR : score;

@@ -70,6 +70,7 @@ describe("numerals", () => {
     ["The PIN is 0042", "hi", "पिन 42 है", "0042"],
     ["Vitamin B12", "hi", "विटामिन B6", "12"],
     ["Card 91234567890123456", "hi", "कार्ड 91234567890123457", "91234567890123456"],
+    ["Use a 1% cream for 5 days", "hi", "5 दिन तक एक क्रीम लगाएँ", "1"],
     ["Take 2 now and 2 at night", "hi", "अभी 2 लें", "2"],
     ["Take one tablet. Do not drive for 8 hours.", "hi", "एक गोली लें।", "8 hours"],
   ])("flags %s in %s as %s", (sourceText, targetLang, targetText, span) => {
@@ -131,6 +132,7 @@ describe("spelled numbers and scale words", () => {
     ["Take a tablet twice a day", "ja", "1日2回、1錠飲んでください"],
     ["Wait half an hour", "ja", "30分待ってください"],
     ["It costs 350", "hi", "यह साढ़े तीन सौ का है"],
+    ["1 tea and 2 coffees", "hi", "एक चाय और दो कॉफ़ी"],
     ["Give me water", "hi", "मुझे पानी दो"],
     ["Just the two of us", "de", "Nur wir"],
     ["1.61 million people", "hi", "16.1 लाख लोग"],

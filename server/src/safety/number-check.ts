@@ -31,7 +31,7 @@ function readNumbers(pair: TextPair, side: "source" | "target"): TextNumbers {
 
 /** Translations add and drop a one freely: "a tablet", "1 गोली", "गोली". */
 function isArticle({ values, units }: Quantity): boolean {
-  return values[0] === 1 && !areUnitsIn(units, DOSE_UNITS);
+  return values[0] === 1 && !areUnitsIn(units, DOSE_UNITS) && !units.includes("monthOfYear");
 }
 
 function isDose(quantity: Quantity): boolean {
@@ -53,13 +53,19 @@ function listCountedUnits(quantity: Quantity): (Unit | "none")[] {
   return quantity.form === "digits" || !isArticle(quantity) ? ["none"] : [];
 }
 
-/** A spelled number without a unit can vanish in a good translation: "the two of us". */
+function isPrescriptionUnit(unit: Unit): boolean {
+  return unit !== "month" && unit !== "year";
+}
+
+/** Outside a prescription, a spelled number can vanish in a good translation: "the two of us". */
 function isRequired(quantity: Quantity, target: TextNumbers): boolean {
   switch (quantity.form) {
     case "digits":
       return true;
     case "words":
-      return target.hasNumberWords && quantity.units.length > 0 && !isArticle(quantity);
+      return (
+        target.hasNumberWords && quantity.units.some(isPrescriptionUnit) && !isArticle(quantity)
+      );
     case "implied":
       // A month's name is a number only where the translation numbers its months: "3月".
       return quantity.units.some((unit) => target.units.has(unit));
@@ -93,9 +99,9 @@ function findInvented(source: TextNumbers, target: TextNumbers, added: Set<Quant
     if (!added.has(quantity)) {
       return lacksDoseUnit(quantity, source);
     }
-    // A zero may translate "no" or "none".
-    const isPlainWord = isArticle(quantity) || quantity.values[0] === 0;
-    return isDose(quantity) || (quantity.form === "digits" && !isPlainWord);
+    const { form, span } = quantity;
+    // A plain zero may translate "no" or "none".
+    return isDose(quantity) || (form === "digits" && span !== "0" && !isArticle(quantity));
   });
 }
 

@@ -8,7 +8,7 @@ export type Quantity = Numeral & {
   /** The number and its unit, as they stand in the text. */
   span: string;
   units: Unit[];
-  /** An implied number, as in "March" or "both", can match a number but is never missed. */
+  /** An implied number, as in "March" or "both", can match a number but need not. */
   form: "digits" | "words" | "implied";
   /** True for the digits of a name such as "B12", which no translation spells out. */
   isInName: boolean;
@@ -86,8 +86,9 @@ function isYear(value: number): boolean {
 
 /** Returns the full Gregorian year for the 24 of "2023-24", and for the Thai 2567. */
 function listYears(value: number, previousValue: number, { yearOffset }: Vocabulary): number[] {
-  if (isYear(previousValue) && value === (previousValue + 1) % 100) {
-    return [previousValue + 1];
+  const previousShortYear = previousValue % 100;
+  if (isYear(previousValue) && value > previousShortYear && value < 100) {
+    return [previousValue - previousShortYear + value];
   }
   return yearOffset !== 0 && isYear(value - yearOffset) ? [value - yearOffset] : [];
 }
@@ -118,11 +119,12 @@ export function readQuantities(text: string, tokens: Token[], options: Options):
         return { span, form, isInName, values: [part], parts: [], units: partUnits };
       });
     }
-    const previousValue = phrases[index - 1]?.firstToken.value ?? NaN;
+    const previousToken =
+      phrase.firstToken.link === "space" ? phrases[index - 1]?.firstToken : undefined;
     const allValues = [
       ...applyNextPhrase(values, phrase, phrases[index + 1]),
       ...listScaledValues(phrase, options.isScaleOptional),
-      ...listYears(getSum(phrase.addends), previousValue, options.vocabulary),
+      ...listYears(getSum(phrase.addends), previousToken?.value ?? NaN, options.vocabulary),
     ];
     // Arithmetic on a numeral such as "120/80" gives NaN.
     const validValues = allValues.filter((value) => !Number.isNaN(value));

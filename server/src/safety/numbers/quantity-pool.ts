@@ -2,6 +2,7 @@ import type { Value } from "./numerals";
 import type { Quantity } from "./quantities";
 import { areUnitsIn, type Unit } from "./terms";
 
+/** A quantity with a unit is also indexed under "some", and one without under "none". */
 type KeyUnit = Unit | "none" | "some";
 
 type Amount = Pick<Quantity, "values" | "units" | "isInName">;
@@ -66,16 +67,21 @@ function listSearchKeys(amount: Amount, unitRule: UnitRule): string[] {
 export function createQuantityPool(quantities: Quantity[]): QuantityPool {
   const remaining = new Set(quantities);
   const stacks = new Map<string, Quantity[]>();
-  const digitsFirst = [
-    ...quantities.filter(({ form }) => form === "digits"),
-    ...quantities.filter(({ form }) => form !== "digits"),
-  ];
-  for (const quantity of digitsFirst.reverse()) {
+  const inDigits = quantities.filter(({ form }) => form === "digits");
+  const inWords = quantities.filter(({ form }) => form !== "digits");
+  const hasDigits = inDigits.length > 0;
+  for (const quantity of [...inDigits, ...inWords].reverse()) {
     for (const key of listIndexKeys(quantity)) {
       const stack = stacks.get(key) ?? [];
       stack.push(quantity);
       stacks.set(key, stack);
     }
+  }
+
+  function canStandFor({ form, units }: Quantity, amount: Amount): boolean {
+    // In a text that writes numbers in digits, a bare "एक" or "un" is an article, not a 1.
+    const isBareOne = amount.values[0] === 1 && amount.units.length === 0 && units.length === 0;
+    return form === "digits" || !(amount.isInName || (form === "words" && hasDigits && isBareOne));
   }
 
   function take(amount: Amount, unitRule: UnitRule): Quantity | undefined {
@@ -84,7 +90,7 @@ export function createQuantityPool(quantities: Quantity[]): QuantityPool {
       // A quantity is in several stacks, and leaves each one when it reaches the top.
       stack.length = stack.findLastIndex((quantity) => remaining.has(quantity)) + 1;
       const quantity = stack.at(-1);
-      if (quantity && (quantity.form === "digits" || !amount.isInName)) {
+      if (quantity && canStandFor(quantity, amount)) {
         remaining.delete(quantity);
         return quantity;
       }

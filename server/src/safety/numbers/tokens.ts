@@ -15,7 +15,8 @@ export type Token = Omit<Term, "kind"> & {
 /** A numeral has no `term`. */
 type TokenMatch = { text: string; startIndex: number; term: Term | undefined };
 
-const SPACE_PATTERN = /^[ \p{Cf}]*$|^-$/u;
+/** Spaces, direction marks and currency signs, or one hyphen. */
+const SPACE_PATTERN = /^[ \p{Cf}\p{Sc}]*$|^-$/u;
 /** "4G" is not four grams. */
 const MOBILE_NETWORK_PATTERN = /(?<![\d.,])([2-6])G\b/g;
 
