@@ -35,7 +35,7 @@ const tagsByLetter = new Map(
 );
 
 /** Returns the languages that list `word` as common, or else those that alone use a letter of it. */
-export function getWordLanguages(word: string): string[] {
+function getWordLanguages(word: string): string[] {
   return tagsByWord.get(word) ?? [...word].flatMap((letter) => tagsByLetter.get(letter) ?? []);
 }
 
