@@ -1,3 +1,4 @@
+import { languageTagSchema } from "@lehja/contract";
 import { z } from "zod";
 
 import { StartupError } from "./startup-error";
@@ -19,6 +20,12 @@ const configSchema = z.object({
   TTS_MODEL: z.string().optional(),
   TTS_STANDARD_VOICE: z.string().optional(),
   TTS_PREMIUM_VOICE: z.string().optional(),
+  /** The comma-separated tags of the languages that TTS_MODEL speaks. Unset means all of them. */
+  TTS_LANGUAGES: z
+    .string()
+    .transform((list) => list.split(",").map((tag) => tag.trim()))
+    .pipe(z.array(languageTagSchema))
+    .optional(),
   /** The time that one API request may spend on model servers, retries included. */
   INFERENCE_TIMEOUT_MS: z.coerce.number().int().positive().default(55_000),
   HOST: z.string().default("0.0.0.0"),

@@ -10,14 +10,11 @@ const TRACKED_KEY_COUNT = 50_000;
 
 /** Limits the requests of each device, and of each address, to the routes of `app`. */
 export async function registerRateLimits(app: App, limitPerMinute: number): Promise<void> {
-  await app.register(rateLimit, {
-    global: false,
-    timeWindow: "1 minute",
-    cache: TRACKED_KEY_COUNT,
-  });
+  await app.register(rateLimit, { global: false });
+  const options = { timeWindow: "1 minute", cache: TRACKED_KEY_COUNT };
   const limiters = [
-    app.createRateLimit({ max: limitPerMinute, keyGenerator: getDeviceId }),
-    app.createRateLimit({ max: limitPerMinute * DEVICES_PER_ADDRESS }),
+    app.createRateLimit({ ...options, max: limitPerMinute, keyGenerator: getDeviceId }),
+    app.createRateLimit({ ...options, max: limitPerMinute * DEVICES_PER_ADDRESS }),
   ];
 
   app.addHook("onRequest", async (request, reply) => {

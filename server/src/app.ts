@@ -1,0 +1,73 @@
+import Fastify, { LogController, type FastifyBaseLogger } from "fastify";
+import {
+  serializerCompiler,
+  validatorCompiler,
+  type ZodTypeProvider,
+} from "fastify-type-provider-zod";
+
+import { registerAccountRoutes } from "./account/routes";
+import { registerCallerHook } from "./auth/caller";
+import { registerAuthRoutes } from "./auth/routes";
+import { closeDependencies, type Dependencies } from "./dependencies";
+import { ApiError } from "./http/api-error";
+import type { App } from "./http/app-type";
+import { handleError } from "./http/error-handler";
+import { registerHealthRoutes } from "./http/health-routes";
+import { registerRateLimits } from "./http/rate-limits";
+import { registerScanRoutes } from "./scan/routes";
+import { registerSpeechRoutes } from "./speech/routes";
+import { registerSyncRoutes } from "./sync/routes";
+import { registerTranslationRoutes } from "./translation/routes";
+
+/** Routes that take audio, images or sync pages set their own limit. */
+const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
+/** The time that a client has to send its whole request. */
+const REQUEST_TIMEOUT_MS = 60_000;
+
+/** Builds the HTTP application. Closing it closes `dependencies`. */
+export function buildApp(dependencies: Dependencies): App {
+  const { config } = dependencies;
+  const loggerInstance: FastifyBaseLogger = dependencies.logger;
+  const app = Fastify({
+    loggerInstance,
+    // Fastify's own request log holds the URL and the client's address.
+    logController: new LogController({ disableRequestLogging: true }),
+    bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    trustProxy: config.TRUST_PROXY,
+  }).withTypeProvider<ZodTypeProvider>();
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(handleError);
+  app.setNotFoundHandler(() => {
+    throw new ApiError("not_found", "no route matches the method and path");
+  });
+  app.addHook("onResponse", async (request, reply) => {
+    const { method, routeOptions } = request;
+    const durationMs = Math.round(reply.elapsedTime);
+    request.log.info(
+      { method, route: routeOptions.url, status: reply.statusCode, durationMs },
+      "request completed",
+    );
+  });
+  app.addHook("onClose", () => closeDependencies(dependencies));
+
+  registerHealthRoutes(app, dependencies);
+  app.register(async (deviceScope: App) => {
+    await registerRateLimits(deviceScope, config.RATE_LIMIT_PER_MINUTE);
+    // Outside the caller scope, so that an expired session token cannot block a sign-in or refresh.
+    registerAuthRoutes(deviceScope, dependencies);
+
+    deviceScope.register((callerScope: App, _options, done) => {
+      registerCallerHook(callerScope, dependencies);
+      registerAccountRoutes(callerScope, dependencies);
+      registerTranslationRoutes(callerScope, dependencies);
+      registerSpeechRoutes(callerScope, dependencies);
+      registerScanRoutes(callerScope, dependencies);
+      registerSyncRoutes(callerScope, dependencies);
+      done();
+    });
+  });
+  return app;
+}
