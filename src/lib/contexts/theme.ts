@@ -1,0 +1,9 @@
+import { createContext, use } from "react";
+
+import { PALETTES, type ColorScheme, type Palette } from "@/src/lib/theme";
+
+export const ColorSchemeContext = createContext<ColorScheme>("light");
+
+export function usePalette(): Palette {
+  return PALETTES[use(ColorSchemeContext)];
+}
