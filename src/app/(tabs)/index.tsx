@@ -1,0 +1,48 @@
+import { useState, type ReactElement } from "react";
+
+import { HistorySuggestions } from "@/src/lib/components/history/history-suggestions";
+import { LanguageBar } from "@/src/lib/components/languages/language-bar";
+import { OfflineNotice } from "@/src/lib/components/offline-notice";
+import { ScreenContainer } from "@/src/lib/components/screen-container";
+import { ScreenScrollView } from "@/src/lib/components/screen-scroll-view";
+import { SessionExpiredNotice } from "@/src/lib/components/account/session-expired-notice";
+import { DraftInput } from "@/src/lib/components/translate/draft-input";
+import { ResultArea } from "@/src/lib/components/translate/result-area";
+import { TranslateButton } from "@/src/lib/components/translate/translate-button";
+import { TranslatorHeader } from "@/src/lib/components/translator-header";
+import { useAppDispatch, useAppSelector } from "@/src/lib/hooks/use-store";
+import { pairChanged } from "@/src/lib/store/languages";
+
+/** The input's footer and the Translate button, which stay visible above the keyboard. */
+const CONTROLS_HEIGHT = 116;
+const MAX_INPUT_HEIGHT = 220;
+
+export default function TranslateScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const pair = useAppSelector((state) => state.languages.text);
+  const detectedLang = useAppSelector((state) => state.translation.result?.translation.sourceLang);
+  const [inputHeight, setInputHeight] = useState(MAX_INPUT_HEIGHT);
+
+  return (
+    <ScreenContainer isTab>
+      <TranslatorHeader />
+      <LanguageBar
+        pair={pair}
+        detectedLang={detectedLang}
+        onChange={(changedPair) => dispatch(pairChanged({ name: "text", pair: changedPair }))}
+      />
+      <ScreenScrollView
+        onLayout={({ nativeEvent: { layout } }) =>
+          setInputHeight(Math.min(MAX_INPUT_HEIGHT, layout.height - CONTROLS_HEIGHT))
+        }
+      >
+        <DraftInput maxHeight={inputHeight} />
+        <TranslateButton />
+        <HistorySuggestions />
+        <ResultArea />
+        <OfflineNotice />
+        <SessionExpiredNotice />
+      </ScreenScrollView>
+    </ScreenContainer>
+  );
+}
