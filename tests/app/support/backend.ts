@@ -1,0 +1,6 @@
+import type { Backend } from "./start-backend";
+
+/** The real API, its PostgreSQL database and the fake model server of this test file. */
+export const { backend } = globalThis as unknown as { backend: Backend };
+
+export const CHAT_PATH = "/v1/chat/completions";

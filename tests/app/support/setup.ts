@@ -1,0 +1,59 @@
+import "@shopify/flash-list/jestSetup";
+import "./setup-audio";
+import "./setup-camera";
+
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { configure } from "@testing-library/react-native";
+import type * as RouterTesting from "expo-router/internal/testing";
+
+import { backend } from "./backend";
+import { fetchOverFakeNetwork, resetNetwork, type expoNetworkMock } from "./fake-network";
+
+jest.mock("react-native-worklets", () =>
+  jest.requireActual<object>("react-native-worklets/src/mock"),
+);
+jest.mock("react-native-keyboard-controller", () =>
+  jest.requireActual<object>("react-native-keyboard-controller/jest"),
+);
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual<{ default: object }>("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual<object>("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+// The real sheet never closes without a layout pass. The Chromium smoke test covers it.
+jest.mock("@gorhom/bottom-sheet", () => jest.requireActual<object>("@gorhom/bottom-sheet/mock"));
+jest.mock("expo-crypto", () => jest.requireActual<object>("node:crypto"));
+jest.mock(
+  "expo-network",
+  () =>
+    jest.requireActual<{ expoNetworkMock: typeof expoNetworkMock }>("./fake-network")
+      .expoNetworkMock,
+);
+jest.mock("expo-clipboard", () => {
+  let clipboardText = "";
+  return {
+    getStringAsync: () => Promise.resolve(clipboardText),
+    setStringAsync(text: string) {
+      clipboardText = text;
+      return Promise.resolve(true);
+    },
+  };
+});
+// `require.context` exists only in Metro. This context loads the same route files.
+jest.mock("@/src/route-context", () => ({
+  routeContext: jest
+    .requireActual<typeof RouterTesting>("expo-router/internal/testing")
+    .requireContext(`${process.cwd()}/src/app`),
+}));
+
+globalThis.fetch = fetchOverFakeNetwork;
+configure({ asyncUtilTimeout: 15_000 });
+
+beforeEach(async () => {
+  resetNetwork();
+  backend.model.reset();
+  backend.clock.time = null;
+  await AsyncStorage.clear();
+});
