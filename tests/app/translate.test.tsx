@@ -1,27 +1,269 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 import { Share } from "react-native";
 
-import { backend } from "./support/backend";
+import { ResultCard } from "@/src/lib/components/translate/result-card";
+
+import { queueTranslation } from "./support/backend";
 import { renderApp } from "./support/render-app";
 import { enterText, pickOption, pressButton, translateText } from "./support/user-actions";
 
-test("shows the translation of a typed text", async () => {
-  await renderApp();
+// The real card, with its renders counted.
+jest.mock("@/src/lib/components/translate/result-card", () => ({
+  ResultCard: jest.fn(
+    jest.requireActual<{ ResultCard: typeof ResultCard }>(
+      "@/src/lib/components/translate/result-card",
+    ).ResultCard,
+  ),
+}));
 
+async function translateSample() {
   await translateText("Where is the station?");
+  await screen.findByText("स्टेशन कहाँ है?");
+}
 
-  expect(await screen.findByText("स्टेशन कहाँ है?")).toBeOnTheScreen();
-  expect(screen.getByText("English (detected) → Hindi")).toBeOnTheScreen();
+describe("a result", () => {
+  test("names the detected language", async () => {
+    await renderApp();
+
+    await translateSample();
+
+    expect(screen.getByText("English (detected) → Hindi")).toBeOnTheScreen();
+  });
+
+  test("is saved to history", async () => {
+    const { database } = await renderApp();
+
+    await translateSample();
+
+    expect(
+      await database.selectRows("SELECT sourceText, targetText, inputType FROM translations"),
+    ).toEqual([
+      { sourceText: "Where is the station?", targetText: "स्टेशन कहाँ है?", inputType: "text" },
+    ]);
+  });
+
+  test("is copied to the clipboard", async () => {
+    await renderApp();
+    await translateSample();
+
+    await pressButton("Copy");
+
+    expect(await Clipboard.getStringAsync()).toBe("स्टेशन कहाँ है?");
+  });
+
+  test("is shared with its line breaks, as source → target (mode)", async () => {
+    const share = jest
+      .spyOn(Share, "share")
+      .mockResolvedValue({ action: "sharedAction", activityType: null });
+    await renderApp({ pair: { sourceLang: "en", targetLang: "hi" } });
+    queueTranslation("चावल\nदाल\n\nकाउंटर पर पैसे दें");
+    await translateText("Rice\nLentils\n\nPay at the counter");
+
+    await pressButton("Share");
+
+    expect(share).toHaveBeenCalledWith({
+      message: "Rice\nLentils\n\nPay at the counter → चावल\nदाल\n\nकाउंटर पर पैसे दें (Casual)",
+    });
+  });
+
+  test("can be starred", async () => {
+    await renderApp();
+    await translateSample();
+
+    await pressButton("Add to phrasebook");
+
+    expect(await screen.findByRole("button", { name: "Remove from phrasebook" })).toBeOnTheScreen();
+  });
+
+  test("in Urdu runs right to left, even when it starts in Latin letters", async () => {
+    await renderApp({ pair: { sourceLang: "en", targetLang: "ur" } });
+    queueTranslation("ATM کہاں ہے؟");
+
+    await translateText("Where is the ATM?");
+
+    expect(await screen.findByText("\u200FATM کہاں ہے؟")).toHaveStyle({ writingDirection: "rtl" });
+  });
+
+  test("has a pronunciation in the script of the home language", async () => {
+    await renderApp({ settings: { homeLang: "hi" }, pair: { sourceLang: "en", targetLang: "ta" } });
+
+    await translateText("Two teas, please");
+
+    expect(await screen.findByText("इरंडु टी कोडुंगल")).toBeOnTheScreen();
+  });
+
+  test("opens full screen in large type", async () => {
+    await renderApp();
+    await translateSample();
+
+    await pressButton("Show full screen");
+
+    expect(await screen.findByRole("heading", { name: "स्टेशन कहाँ है?" })).toHaveStyle({
+      fontSize: 48,
+    });
+  });
+
+  test("quotes its source once the draft is edited", async () => {
+    await renderApp();
+    await translateSample();
+
+    await enterText("Text to translate", "Where is the hospital?");
+
+    expect(screen.getByText("Translation of: Where is the station?")).toBeOnTheScreen();
+  });
+
+  test("does not re-render on a keystroke", async () => {
+    await renderApp();
+    await translateSample();
+    jest.mocked(ResultCard).mockClear();
+
+    await enterText("Text to translate", "Where is the station?!");
+
+    expect(ResultCard).not.toHaveBeenCalled();
+  });
 });
 
-test("check 3: a locked mode opens the paywall and the mode stays Casual", async () => {
-  await renderApp();
+describe("the Free plan", () => {
+  test("check 1: allows the twentieth translation, then opens the paywall", async () => {
+    await renderApp({ usedCount: 19 });
 
-  await pressButton("Situation: Casual");
-  await pickOption("Medical, needs Pro");
+    await translateSample();
+    expect(screen.getByText("left today: 0")).toBeOnTheScreen();
 
-  expect(await screen.findByText("Medical is one of seven Pro situations.")).toBeOnTheScreen();
-  await pressButton("Close");
-  expect(await screen.findByRole("button", { name: "Situation: Casual" })).toBeOnTheScreen();
+    await pressButton("Translate");
+    expect(await screen.findByText("You've used today's free translations.")).toBeOnTheScreen();
+  });
+
+  test("opens the paywall when the server reports a spent quota", async () => {
+    const { client } = await renderApp({ usedCount: 19 });
+    await screen.findByText("left today: 1");
+    await client.post("/translate", {
+      text: "Hello",
+      sourceLang: "en",
+      targetLang: "hi",
+      mode: "casual",
+    });
+
+    await translateText("Where is the station?");
+
+    expect(await screen.findByRole("heading", { name: "Lehja Pro" })).toBeOnTheScreen();
+  });
+
+  test("check 3: a locked mode opens the paywall, and the mode stays Casual", async () => {
+    await renderApp();
+
+    await pressButton("Situation: Casual");
+    await pickOption("Medical, needs Pro");
+    expect(await screen.findByText("Medical is one of seven Pro situations.")).toBeOnTheScreen();
+
+    await pressButton("Close");
+    expect(await screen.findByRole("button", { name: "Situation: Casual" })).toBeOnTheScreen();
+  });
+
+  test("check 10: 600 pasted characters turn the counter red and disable Translate", async () => {
+    await renderApp();
+    await Clipboard.setStringAsync("a".repeat(600));
+
+    await pressButton("Paste");
+
+    expect(await screen.findByText("600 / 500")).toHaveStyle({ color: "#B42318" });
+    expect(screen.getByRole("button", { name: "Translate" })).toBeDisabled();
+    expect(screen.getByText("Pro allows up to 2,000")).toBeOnTheScreen();
+  });
+
+  test("counts code points, without the surrounding whitespace", async () => {
+    await renderApp();
+
+    await enterText("Text to translate", ` ${"🙏".repeat(500)}\n`);
+
+    expect(screen.getByText("500 / 500")).toBeOnTheScreen();
+  });
+});
+
+describe("languages", () => {
+  test("text in the target language is reported, and not counted", async () => {
+    const app = await renderApp({ pair: { sourceLang: "detect", targetLang: "en" } });
+
+    await translateText("Where is the station?");
+
+    expect(await screen.findByText("Already in English")).toBeOnTheScreen();
+    expect(await app.getRemainingCount()).toBe(20);
+  });
+
+  test("an ambiguous word is translated from the candidate that the user picks", async () => {
+    await renderApp();
+    await translateText("pain");
+
+    await pressButton("French");
+
+    expect(await screen.findByText("French → Hindi")).toBeOnTheScreen();
+  });
+
+  test("Swap is disabled on Detect until a language is detected", async () => {
+    await renderApp();
+
+    expect(screen.getByRole("button", { name: "Swap languages" })).toBeDisabled();
+  });
+
+  test("Swap uses the detected language", async () => {
+    await renderApp();
+    await translateSample();
+
+    await pressButton("Swap languages");
+
+    expect(screen.getByRole("button", { name: "Translate from: Hindi" })).toBeOnTheScreen();
+    expect(screen.getByRole("button", { name: "Translate to: English" })).toBeOnTheScreen();
+  });
+
+  test("the sheet finds a language by its native name", async () => {
+    await renderApp();
+    await pressButton("Translate to: Hindi");
+
+    await enterText("Search languages", "日本");
+    await pickOption("Japanese, 日本語");
+
+    expect(screen.getByRole("button", { name: "Translate to: Japanese" })).toBeOnTheScreen();
+  });
+
+  test("the speaker's gender from Settings reaches the model", async () => {
+    await renderApp();
+    await pressButton("Settings");
+    await pressButton("I speak as: Not set");
+    await pickOption("Woman");
+    await pressButton("Back");
+
+    await translateText("I don't eat meat or fish");
+
+    expect(await screen.findByText("मैं मांस या मछली नहीं खाती।")).toBeOnTheScreen();
+  });
+});
+
+describe("onboarding", () => {
+  test("makes Hindi the first target of an English speaker", async () => {
+    await renderApp({ settings: { isOnboarded: false } });
+
+    await pressButton("Continue");
+    await pressButton("Start translating");
+
+    expect(await screen.findByRole("button", { name: "Translate to: Hindi" })).toBeOnTheScreen();
+  });
+
+  test("makes English the first target of everyone else", async () => {
+    await renderApp({ settings: { isOnboarded: false } });
+
+    await pickOption("ગુજરાતી, Gujarati");
+    await pressButton("Continue");
+    await pressButton("Start translating");
+
+    expect(await screen.findByRole("button", { name: "Translate to: English" })).toBeOnTheScreen();
+  });
+
+  test("shows seven of the eight modes locked", async () => {
+    await renderApp({ settings: { isOnboarded: false } });
+
+    await pressButton("Continue");
+
+    expect(await screen.findAllByRole("radio", { name: /needs Pro/ })).toHaveLength(7);
+  });
 });

@@ -1,4 +1,4 @@
-import { router, type ErrorBoundaryProps } from "expo-router";
+import { router, useCanGoBack, type ErrorBoundaryProps } from "expo-router";
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
@@ -11,6 +11,7 @@ import { ScreenContainer } from "./screen-container";
 /** Replaces a screen that threw while rendering. The tab bar and the other screens keep working. */
 export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): ReactElement {
   const { t } = useTranslation();
+  const canGoBack = useCanGoBack();
 
   useEffect(() => recordError("render screen", error), [error]);
 
@@ -22,9 +23,7 @@ export function ScreenErrorBoundary({ error, retry }: ErrorBoundaryProps): React
         message={t("failures.screenMessage")}
       >
         <Button label={t("actions.retry")} onPress={() => void retry()} />
-        {router.canGoBack() && (
-          <Button variant="text" label={t("actions.back")} onPress={router.back} />
-        )}
+        {canGoBack && <Button variant="text" label={t("actions.back")} onPress={router.back} />}
       </EmptyState>
     </ScreenContainer>
   );

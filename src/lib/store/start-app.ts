@@ -13,6 +13,7 @@ import type { Services } from "@/src/lib/services/services";
 import { sessionExpired } from "./account";
 import { addAccountListeners } from "./account-listeners";
 import { applyRequestFailure } from "./account-thunks";
+import { addCameraListeners } from "./camera-listeners";
 import { addPlaybackListeners } from "./playback-listeners";
 import { addRecordListeners } from "./records";
 import { createRootReducer } from "./root-reducer";
@@ -35,6 +36,7 @@ function createStore(services: AppServices): AppStore {
     onError: (error) => recordError("store listener", error),
   });
   addAccountListeners(startListening);
+  addCameraListeners(startListening);
   addPlaybackListeners(startListening);
   addRecordListeners(startListening);
   addSyncListeners(startListening);

@@ -4,3 +4,14 @@ import type { Backend } from "./start-backend";
 export const { backend } = globalThis as unknown as { backend: Backend };
 
 export const CHAT_PATH = "/v1/chat/completions";
+
+/** Makes the model answer its next translation request with `targetText`. */
+export function queueTranslation(targetText: string) {
+  backend.model.queueChatReply({
+    detectedLang: "en",
+    confidence: 100,
+    targetText,
+    pronunciation: "",
+    flags: [],
+  });
+}

@@ -1,6 +1,7 @@
 import { act } from "@testing-library/react-native";
 
 import { backend } from "./backend";
+import { collectPrivateValues } from "./log-privacy";
 
 type NetworkListener = (state: { isConnected: boolean }) => void;
 /** `sendRequest` forwards the request to the real API. */
@@ -47,6 +48,7 @@ export async function fetchOverFakeNetwork(url: RequestInfo | URL, init?: Reques
   const intercept = interceptorsByPath.get(pathname);
   const sendRequest = () => backend.fetch(url, init);
   interceptorsByPath.delete(pathname);
+  collectPrivateValues(init);
   sentRequests.push(`${init?.method} ${pathname}`);
   return intercept ? intercept(sendRequest, init) : sendRequest();
 }

@@ -17,6 +17,7 @@ import type { RootState } from "@/src/lib/store/types";
 import { toStorageEntries } from "@/tests/support/persisted-state";
 import { createSqliteConnection } from "@/tests/support/sqlite-connection";
 import { createTestTranslation } from "@/tests/support/test-records";
+import { fetchRemainingCount, spendQuota } from "@/tests/support/test-translations";
 
 import { backend } from "./backend";
 import { createFakeStorage } from "./fake-storage";
@@ -53,14 +54,7 @@ export async function renderApp({
   const deviceId = randomUUID();
   const account = plan && (await backend.createAccount({ plan, deviceId }));
   const client = account?.client ?? backend.createClient({ deviceId });
-  for (let index = 0; index < usedCount; index++) {
-    await client.post("/translate", {
-      text: "Thank you",
-      sourceLang: "en",
-      targetLang: "hi",
-      mode: "casual",
-    });
-  }
+  await spendQuota(client, usedCount);
 
   const { user, entitlement, left, resetsAt } = (await client.get<Account>("/me")).body;
   await AsyncStorage.multiSet([
@@ -108,7 +102,7 @@ export async function renderApp({
     connection,
     database,
     /** Returns today's remaining translations, as the server counts them. */
-    getRemainingCount: async () => (await client.get<Account>("/me")).body.left,
+    getRemainingCount: () => fetchRemainingCount(client),
     async restartApp() {
       await screen.unmount();
       await launchApp(services);

@@ -5,9 +5,11 @@ import "./setup-camera";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
 import type * as RouterTesting from "expo-router/internal/testing";
+import { Animated } from "react-native";
 
 import { backend } from "./backend";
 import { fetchOverFakeNetwork, resetNetwork, type expoNetworkMock } from "./fake-network";
+import { findLoggedPrivateValues } from "./log-privacy";
 
 jest.mock("react-native-worklets", () =>
   jest.requireActual<object>("react-native-worklets/src/mock"),
@@ -52,8 +54,19 @@ globalThis.fetch = fetchOverFakeNetwork;
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
+  // The toast's spring would keep re-rendering outside `act`.
+  jest.spyOn(Animated, "spring").mockReturnValue(Animated.sequence([]));
   resetNetwork();
   backend.model.reset();
   backend.clock.time = null;
   await AsyncStorage.clear();
+});
+
+afterEach(() => {
+  jest.restoreAllMocks();
+});
+
+// Every app test, and so every acceptance check, also checks the logs.
+afterEach(() => {
+  expect(findLoggedPrivateValues()).toEqual([]);
 });

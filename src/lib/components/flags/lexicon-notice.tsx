@@ -5,8 +5,10 @@ import { useTranslation } from "react-i18next";
 import { AppText } from "@/src/lib/components/app-text";
 import { useLanguageName } from "@/src/lib/hooks/use-language-name";
 
+type Props = { translation: Pick<Translation, "sourceLang" | "targetLang" | "mode"> };
+
 /** In Medical and Emergency, names each language of `translation` that has no safety lexicon. */
-export function LexiconNotice({ translation }: { translation: Translation }): ReactElement | null {
+export function LexiconNotice({ translation }: Props): ReactElement | null {
   const { t } = useTranslation();
   const getName = useLanguageName();
   const uncoveredTags = [translation.sourceLang, translation.targetLang].filter(
