@@ -1,5 +1,7 @@
+// Must come first. On a phone, it sets `location` to the address of Metro.
+import "@expo/metro-runtime";
+
 import { registerRootComponent } from "expo";
-import Constants from "expo-constants";
 import { useState, type ReactElement } from "react";
 import { Platform } from "react-native";
 
@@ -17,11 +19,8 @@ const isBrowser = Platform.OS === "web";
 
 /** The dev API runs on the machine that serves this bundle. */
 function getApiUrl(): string {
-  const metroUrl = isBrowser
-    ? location.href
-    : `http://${Constants.expoConfig?.hostUri ?? "localhost"}`;
   const configuredUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
-  return configuredUrl ?? `http://${new URL(metroUrl).hostname}:${API_PORT}`;
+  return configuredUrl ?? `http://${location.hostname}:${API_PORT}`;
 }
 
 function createDevServices(setPrompt: (prompt: StorePrompt | null) => void): Services {

@@ -11,7 +11,7 @@ export type InputType = (typeof INPUT_TYPES)[number];
 
 export const NOTE_MAX_LENGTH = 500;
 /** A translation from Chinese has several times as many characters as its source. */
-const TARGET_MAX_LENGTH = 6 * PRO_MAX_LENGTH;
+export const TARGET_MAX_LENGTH = 6 * PRO_MAX_LENGTH;
 const MAX_FLAG_COUNT = 300;
 /** The limit on the spans and messages of a record's flags together. */
 const FLAGS_MAX_LENGTH = 20_000;

@@ -11,7 +11,10 @@ const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
 
 /** Trims `text`, unifies line endings, and removes NUL and unpaired surrogates, which PostgreSQL cannot store. */
 export function sanitizeText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, "").replace(/\r\n?/g, "\n").trim();
+  return text
+    .replace(UNSTORABLE_CHARACTERS, "")
+    .replace(/\r\n?|[\v\f\u0085\u2028\u2029]/g, "\n")
+    .trim();
 }
 
 /** Any text from a user. It may be empty. */

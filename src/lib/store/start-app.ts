@@ -18,10 +18,12 @@ import { addPlaybackListeners } from "./playback-listeners";
 import { addRecordListeners } from "./records";
 import { createRootReducer } from "./root-reducer";
 import { settingsSlice } from "./settings";
+import { SpeechCache } from "./speech-cache";
 import { addSyncListeners } from "./sync-listeners";
 import { TaskRegistry } from "./task-registry";
 import { addTranslationListeners } from "./translation-thunks";
 import type { AppDispatch, AppServices, RootState } from "./types";
+import { addVoiceListeners } from "./voice-listeners";
 
 type AppStore = Store<RootState> & { dispatch: AppDispatch };
 export type StartedApp = { store: AppStore; services: AppServices };
@@ -41,6 +43,7 @@ function createStore(services: AppServices): AppStore {
   addRecordListeners(startListening);
   addSyncListeners(startListening);
   addTranslationListeners(startListening);
+  addVoiceListeners(startListening);
   startListening({
     predicate: (_action, state) => state.settings.appLang !== i18next.language,
     effect: async (_action, { getState }) => {
@@ -81,6 +84,7 @@ export async function startApp(entryServices: Services): Promise<StartedApp> {
     api: createApi(session),
     database,
     tasks: new TaskRegistry(),
+    speechCache: new SpeechCache(),
   };
   const store = createStore(services);
 

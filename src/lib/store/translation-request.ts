@@ -30,7 +30,12 @@ export const translationRequestSlice = createSlice({
 
 const { attemptStarted, attemptAnswered } = translationRequestSlice.actions;
 
-type TranslationInput = LanguagePair & { text: string; inputType: InputType };
+type TranslationInput = LanguagePair & {
+  text: string;
+  inputType: InputType;
+  /** True if the speech recogniser detected `sourceLang`. */
+  detected?: boolean;
+};
 
 /** Translates `input` with the user's mode and settings, and saves it. Rejects with a `RequestError`. */
 export function requestTranslation(
@@ -61,7 +66,7 @@ export function requestTranslation(
       saveTranslation({
         sourceText: request.text,
         sourceLang: response.detectedLang,
-        detected: request.sourceLang === DETECT,
+        detected: input.detected ?? request.sourceLang === DETECT,
         targetLang: request.targetLang,
         targetText: response.targetText,
         pronunciation: response.pronunciation,

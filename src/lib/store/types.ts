@@ -11,6 +11,7 @@ import type { Database } from "@/src/lib/data/database";
 import type { Services } from "@/src/lib/services/services";
 
 import type { RootState } from "./root-reducer";
+import type { SpeechCache } from "./speech-cache";
 import type { TaskRegistry } from "./task-registry";
 
 /** The entry point's services, and what start-up builds from them. Thunks get it as their extra argument. */
@@ -20,6 +21,7 @@ export type AppServices = Services & {
   api: Api;
   database: Database;
   tasks: TaskRegistry;
+  speechCache: SpeechCache;
 };
 
 export type { RootState };

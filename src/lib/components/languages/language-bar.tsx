@@ -1,5 +1,4 @@
-import type { Language } from "@lehja/contract";
-import { useState, type ReactElement } from "react";
+import { useState, type ComponentType, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
@@ -12,7 +11,7 @@ import { useLanguageName } from "@/src/lib/hooks/use-language-name";
 import { setPairLanguage, swapPair, type LanguagePair } from "@/src/lib/store/languages";
 import { CORNER_RADIUS, SCREEN_PADDING, SECTION_GAP } from "@/src/lib/theme";
 
-import { LanguageSheet } from "./language-sheet";
+import { LanguageSheet, type LanguageSheetProps } from "./language-sheet";
 
 type Side = keyof LanguagePair;
 
@@ -20,13 +19,18 @@ type Props = {
   pair: LanguagePair;
   /** On Detect, Swap uses this language, and is disabled without it. */
   detectedLang?: string;
-  /** Limits the choice to these languages, without Detect. */
-  languages?: readonly Language[];
+  /** Replaces the sheet that offers every language. */
+  PickerSheet?: ComponentType<LanguageSheetProps>;
   onChange: (pair: LanguagePair) => void;
 };
 
 /** The source and target pickers, with Swap between them. */
-export function LanguageBar({ pair, detectedLang, languages, onChange }: Props): ReactElement {
+export function LanguageBar({
+  pair,
+  detectedLang,
+  PickerSheet = LanguageSheet,
+  onChange,
+}: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const getName = useLanguageName();
@@ -60,11 +64,10 @@ export function LanguageBar({ pair, detectedLang, languages, onChange }: Props):
       />
       {renderPicker("targetLang")}
       {openSide && (
-        <LanguageSheet
+        <PickerSheet
           title={t(`languages.${openSide}`)}
           selectedTag={pair[openSide]}
-          languages={languages}
-          canDetect={openSide === "sourceLang" && languages === undefined}
+          canDetect={openSide === "sourceLang"}
           onSelect={(tag) => onChange(setPairLanguage(pair, openSide, tag))}
           onClose={() => setOpenSide(null)}
         />

@@ -15,11 +15,9 @@ import { searchLanguages, sortLanguages } from "@/src/lib/text/language-names";
 
 import { LanguageRow } from "./language-row";
 
-type Props = {
+export type LanguageSheetProps = {
   title: string;
   selectedTag?: string;
-  /** The languages to offer. All by default. */
-  languages?: readonly Language[];
   canDetect?: boolean;
   onSelect: (tag: string) => void;
   onClose: () => void;
@@ -30,11 +28,10 @@ type Section = { title?: string; data: readonly Language[] };
 // The query lives below the sheet's portal, which would pass each keystroke on one render late.
 function LanguageList({
   selectedTag,
-  languages = LANGUAGES,
   canDetect,
   onSelect,
   onClose,
-}: Props): ReactElement {
+}: LanguageSheetProps): ReactElement {
   const { t, i18n } = useTranslation();
   const recentTags = useAppSelector((state) => state.languages.recentTags);
   const keyboardHeight = useKeyboardState((state) => state.height);
@@ -42,14 +39,11 @@ function LanguageList({
   const isSearching = query.trim() !== "";
 
   const sections: Section[] = isSearching
-    ? [{ data: searchLanguages(languages, query, i18n.language) }]
+    ? [{ data: searchLanguages(LANGUAGES, query, i18n.language) }]
     : [
-        {
-          title: t("languages.recent"),
-          data: recentTags.map(getLanguage).filter((language) => languages.includes(language)),
-        },
-        { title: t("languages.indian"), data: languages.filter(({ isIndian }) => isIndian) },
-        { title: t("languages.all"), data: sortLanguages(languages, i18n.language) },
+        { title: t("languages.recent"), data: recentTags.map(getLanguage) },
+        { title: t("languages.indian"), data: LANGUAGES.filter(({ isIndian }) => isIndian) },
+        { title: t("languages.all"), data: sortLanguages(LANGUAGES, i18n.language) },
       ];
 
   function handleSelect(tag: string): void {
@@ -103,7 +97,7 @@ function LanguageList({
   );
 }
 
-export function LanguageSheet(props: Props): ReactElement {
+export function LanguageSheet(props: LanguageSheetProps): ReactElement {
   return (
     <Sheet isFullHeight title={props.title} onClose={props.onClose}>
       <LanguageList {...props} />
