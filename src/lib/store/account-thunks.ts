@@ -1,7 +1,11 @@
 import { FREE_MODE, type Account } from "@lehja/contract";
 
 import type { Failure } from "@/src/lib/api/request-error";
-import { adoptGuestRecords, eraseOwnerRecords } from "@/src/lib/data/owners";
+import {
+  adoptGuestRecords,
+  adoptLostAccountRecords,
+  eraseOwnerRecords,
+} from "@/src/lib/data/owners";
 import { runInBackground } from "@/src/lib/log";
 
 import {
@@ -26,6 +30,10 @@ export function applyAccount(account: Account): AppThunk {
     }
 
     await adoptGuestRecords(database, newUser.id);
+    if (previousUser?.email === newUser.email) {
+      // The server was restored from a backup that is older than this account.
+      await adoptLostAccountRecords(database, previousUser.id, newUser.id);
+    }
     if (previousUser !== null) {
       // The previous user's session expired; clear what the screens still show of theirs.
       dispatch(signedOut());

@@ -14,6 +14,7 @@ import { sessionExpired } from "./account";
 import { addAccountListeners } from "./account-listeners";
 import { applyRequestFailure } from "./account-thunks";
 import { addCameraListeners } from "./camera-listeners";
+import { addHistoryListeners } from "./history-listeners";
 import { addPlaybackListeners } from "./playback-listeners";
 import { addRecordListeners } from "./records";
 import { createRootReducer } from "./root-reducer";
@@ -39,6 +40,7 @@ function createStore(services: AppServices): AppStore {
   });
   addAccountListeners(startListening);
   addCameraListeners(startListening);
+  addHistoryListeners(startListening);
   addPlaybackListeners(startListening);
   addRecordListeners(startListening);
   addSyncListeners(startListening);
