@@ -18,6 +18,8 @@ import { LanguageRow } from "./language-row";
 export type LanguageSheetProps = {
   title: string;
   selectedTag?: string;
+  /** The languages to offer. All by default. */
+  languages?: readonly Language[];
   canDetect?: boolean;
   onSelect: (tag: string) => void;
   onClose: () => void;
@@ -28,6 +30,7 @@ type Section = { title?: string; data: readonly Language[] };
 // The query lives below the sheet's portal, which would pass each keystroke on one render late.
 function LanguageList({
   selectedTag,
+  languages = LANGUAGES,
   canDetect,
   onSelect,
   onClose,
@@ -39,11 +42,14 @@ function LanguageList({
   const isSearching = query.trim() !== "";
 
   const sections: Section[] = isSearching
-    ? [{ data: searchLanguages(LANGUAGES, query, i18n.language) }]
+    ? [{ data: searchLanguages(languages, query, i18n.language) }]
     : [
-        { title: t("languages.recent"), data: recentTags.map(getLanguage) },
-        { title: t("languages.indian"), data: LANGUAGES.filter(({ isIndian }) => isIndian) },
-        { title: t("languages.all"), data: sortLanguages(LANGUAGES, i18n.language) },
+        {
+          title: t("languages.recent"),
+          data: recentTags.map(getLanguage).filter((language) => languages.includes(language)),
+        },
+        { title: t("languages.indian"), data: languages.filter(({ isIndian }) => isIndian) },
+        { title: t("languages.all"), data: sortLanguages(languages, i18n.language) },
       ];
 
   function handleSelect(tag: string): void {
