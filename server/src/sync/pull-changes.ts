@@ -13,7 +13,7 @@ export async function pullChanges(
   userId: string,
   cursor: number,
   conflictingRows: TranslationRow[],
-): Promise<Omit<SyncResponse, "invalidIds">> {
+): Promise<Pick<SyncResponse, "cursor" | "changes" | "hasMore">> {
   const repeatedRows = conflictingRows.filter(({ revision }) => revision <= cursor);
   const maxRowCount = SYNC_PAGE_SIZE - repeatedRows.length;
   const rows = await database

@@ -3,7 +3,7 @@ import { and, eq, inArray, sql } from "drizzle-orm";
 
 import { lockUser } from "../account/users";
 import type { Database, Transaction } from "../db/connection";
-import { translations, type TranslationRow } from "../db/schema/translations";
+import { syncCheckpoints, translations, type TranslationRow } from "../db/schema/translations";
 import { users } from "../db/schema/users";
 
 /** Returns, by row id, each of `changes` that is strictly newer than its record's other versions. */
@@ -42,10 +42,10 @@ async function storeChanges(
       target: [translations.userId, translations.id],
       set: { revision: sql`excluded.revision`, change: sql`excluded.change` },
     });
-  await transaction
-    .update(users)
-    .set({ syncRevision: user.syncRevision + rows.length })
-    .where(eq(users.id, user.id));
+
+  const revision = user.syncRevision + rows.length;
+  await transaction.update(users).set({ syncRevision: revision }).where(eq(users.id, user.id));
+  await transaction.insert(syncCheckpoints).values({ userId: user.id, revision });
 }
 
 /**

@@ -1,3 +1,5 @@
+import { randomUUID } from "node:crypto";
+
 import type { SyncResponse } from "@lehja/contract";
 import { eq } from "drizzle-orm";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
@@ -54,10 +56,12 @@ describe("merging", () => {
   });
 
   test("returns no changes to a client that is up to date", async () => {
-    await syncChanges(0, [record]);
+    const { checkpointId } = await syncChanges(0, [record]);
 
     expect(await syncChanges(1)).toEqual({
       cursor: 1,
+      checkpointId,
+      isReset: false,
       changes: [],
       hasMore: false,
       invalidIds: [],
@@ -160,6 +164,26 @@ describe("another user who sends the same id", () => {
     await syncChanges(0, [tombstone], otherClient);
 
     expect((await syncChanges(0)).changes).toEqual([record]);
+  });
+});
+
+describe("a checkpoint", () => {
+  test("stays valid after later pushes", async () => {
+    const { checkpointId } = await syncChanges(0, [record]);
+    await syncChanges(1, [laterEdit]);
+
+    const { body } = await client.post("/sync", { cursor: 2, checkpointId, changes: [] });
+
+    expect(body).toMatchObject({ isReset: false, changes: [] });
+  });
+
+  test("that the server lacks restarts the client at revision 0", async () => {
+    await syncChanges(0, [record]);
+
+    const request = { cursor: 7, checkpointId: randomUUID(), changes: [] };
+    const { body } = await client.post("/sync", request);
+
+    expect(body).toMatchObject({ isReset: true, cursor: 1, changes: [record] });
   });
 });
 

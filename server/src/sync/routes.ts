@@ -9,6 +9,7 @@ import { assertPro } from "../account/plan-limits";
 import { requireUserId } from "../auth/caller";
 import type { Dependencies } from "../dependencies";
 import type { App } from "../http/app-type";
+import { findLatestCheckpointId, isCheckpointLost } from "./checkpoints";
 import { pullChanges } from "./pull-changes";
 import { pushChanges } from "./push-changes";
 import { validateChanges } from "./validate-changes";
@@ -27,10 +28,15 @@ export function registerSyncRoutes(app: App, { database }: Dependencies): void {
     },
     async ({ body, caller }) => {
       const userId = requireUserId(caller);
+      const isReset = body.checkpointId
+        ? await isCheckpointLost(database, userId, body.checkpointId)
+        : false;
       const { validChanges, invalidIds } = validateChanges(body.changes);
       const conflictingRows = await pushChanges(database, userId, validChanges);
-      const page = await pullChanges(database, userId, body.cursor, conflictingRows);
-      return { ...page, invalidIds };
+      const page = await pullChanges(database, userId, isReset ? 0 : body.cursor, conflictingRows);
+      // Read last, so that it covers every record that this request pushed or pulled.
+      const checkpointId = await findLatestCheckpointId(database, userId);
+      return { ...page, checkpointId, isReset, invalidIds };
     },
   );
 }

@@ -22,3 +22,20 @@ export const translations = pgTable(
 );
 
 export type TranslationRow = typeof translations.$inferSelect;
+
+/**
+ * One row for each push that stored a record. A restored database issues the same revisions again,
+ * but never the same `id`.
+ */
+export const syncCheckpoints = pgTable(
+  "sync_checkpoints",
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: uuid()
+      .notNull()
+      .references(() => users.id, { onDelete: "cascade" }),
+    /** The highest revision of the push. */
+    revision: bigint({ mode: "number" }).notNull(),
+  },
+  (table) => [uniqueIndex("sync_checkpoints_revision_index").on(table.userId, table.revision)],
+);
