@@ -23,6 +23,13 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (ownerId, id)
   );
 
+  -- Holds every column that the lists filter on, so a search reads only its matches from the table.
+  CREATE INDEX translations_history_index
+    ON translations (ownerId, createdAt, id, mode, inputType, searchText);
+  CREATE INDEX translations_phrasebook_index
+    ON translations (ownerId, mode, createdAt, id) WHERE starred = 1;
+  CREATE INDEX translations_sync_index ON translations (ownerId, syncState);
+
   CREATE TABLE tombstones (
     ownerId TEXT NOT NULL,
     id TEXT NOT NULL,
@@ -32,10 +39,13 @@ export const MIGRATIONS: readonly string[] = [
     PRIMARY KEY (ownerId, id)
   );
 
+  CREATE INDEX tombstones_sync_index ON tombstones (ownerId, syncState);
+
   CREATE TABLE sync_cursors (
     ownerId TEXT PRIMARY KEY,
     cursor INTEGER NOT NULL,
-    syncedAt TEXT NOT NULL
+    checkpointId TEXT,
+    syncedAt TEXT
   );
 
   CREATE TABLE explanations (

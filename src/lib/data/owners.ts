@@ -3,8 +3,11 @@ import type { Database, Queries } from "./database";
 /** The `ownerId` of rows saved without an account. Other rows carry their user's id. */
 export const GUEST_OWNER_ID = "guest";
 
+/** The tables that sync. A record's row is in exactly one of them. */
+export const RECORD_TABLES = ["translations", "tombstones"] as const;
+
 // Explanations and scans follow their translation through foreign keys.
-const OWNED_TABLES = ["translations", "tombstones", "sync_cursors"];
+const OWNED_TABLES = [...RECORD_TABLES, "sync_cursors"];
 
 /** Assigns the guest's translations to `userId`. */
 export function adoptGuestRecords(database: Database, userId: string): Promise<void> {
@@ -15,6 +18,22 @@ export function adoptGuestRecords(database: Database, userId: string): Promise<v
     ]);
     // No server ever held the guest's deleted translations.
     await transaction.runStatement("DELETE FROM tombstones WHERE ownerId = ?", [GUEST_OWNER_ID]);
+  });
+}
+
+/** Assigns the records of `previousUserId`, which the server has lost, to `userId` for upload. */
+export function adoptLostAccountRecords(
+  database: Database,
+  previousUserId: string,
+  userId: string,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    for (const table of RECORD_TABLES) {
+      await transaction.runStatement(
+        `UPDATE OR IGNORE ${table} SET ownerId = ?, syncState = 'pending' WHERE ownerId = ?`,
+        [userId, previousUserId],
+      );
+    }
   });
 }
 

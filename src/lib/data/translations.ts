@@ -1,26 +1,23 @@
 import type { Translation } from "@lehja/contract";
 
 import type { Database, Queries } from "./database";
+import { upsertRows } from "./record-writes";
 import { fromRow, toRow, type TranslationRow } from "./translation-rows";
 
 export type TranslationChanges = Partial<Pick<Translation, "starred" | "note">>;
 
-/** Returns a time after `updatedAt`, even if this phone's clock is behind the one that wrote it. */
-export function getNextUpdateTime(updatedAt: string, now: Date): string {
-  return new Date(Math.max(now.getTime(), Date.parse(updatedAt) + 1)).toISOString();
-}
+/**
+ * A time after the row's `updatedAt`, even if this phone's clock is behind the one that wrote it.
+ * Its parameter is the current time.
+ */
+const NEXT_UPDATE_TIME_SQL = "max(?, strftime('%Y-%m-%dT%H:%M:%fZ', updatedAt, '+0.001 seconds'))";
 
 export async function insertTranslation(
   queries: Queries,
   ownerId: string,
   translation: Translation,
 ): Promise<void> {
-  const row = toRow(ownerId, translation, "pending");
-  const columns = Object.keys(row);
-  await queries.runStatement(
-    `INSERT INTO translations (${columns.join()}) VALUES (${columns.map(() => "?").join()})`,
-    Object.values(row),
-  );
+  await upsertRows(queries, "translations", [toRow(ownerId, translation, "pending")]);
 }
 
 export async function findTranslation(
@@ -50,9 +47,45 @@ export function updateTranslation(
     }
     const { starred, note, searchText } = toRow(ownerId, { ...stored, ...changes }, "pending");
     await transaction.runStatement(
-      `UPDATE translations SET starred = ?, note = ?, searchText = ?, updatedAt = ?, syncState = 'pending'
+      `UPDATE translations
+       SET starred = ?, note = ?, searchText = ?, updatedAt = ${NEXT_UPDATE_TIME_SQL}, syncState = 'pending'
        WHERE ownerId = ? AND id = ?`,
-      [starred, note, searchText, getNextUpdateTime(stored.updatedAt, now), ownerId, id],
+      [starred, note, searchText, now.toISOString(), ownerId, id],
     );
   });
+}
+
+function replaceWithTombstones(
+  database: Database,
+  condition: string,
+  parameters: string[],
+  now: Date,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    await transaction.runStatement(
+      `INSERT INTO tombstones (ownerId, id, updatedAt, deletedAt, syncState)
+       SELECT ownerId, id, ${NEXT_UPDATE_TIME_SQL}, ?, 'pending' FROM translations WHERE ${condition}`,
+      [now.toISOString(), now.toISOString(), ...parameters],
+    );
+    await transaction.runStatement(`DELETE FROM translations WHERE ${condition}`, parameters);
+  });
+}
+
+export function deleteTranslation(
+  database: Database,
+  ownerId: string,
+  id: string,
+  now: Date,
+): Promise<void> {
+  return replaceWithTombstones(database, "ownerId = ? AND id = ?", [ownerId, id], now);
+}
+
+export function deleteAllTranslations(
+  database: Database,
+  ownerId: string,
+  { includesStarred }: { includesStarred: boolean },
+  now: Date,
+): Promise<void> {
+  const condition = includesStarred ? "ownerId = ?" : "ownerId = ? AND starred = 0";
+  return replaceWithTombstones(database, condition, [ownerId], now);
 }
