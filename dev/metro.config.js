@@ -1,3 +1,5 @@
+import path from "node:path";
+
 import { getDefaultConfig } from "expo/metro-config";
 
 // Expo's dev server calls this on every reload, and Node 20 lacks it.
@@ -10,6 +12,8 @@ Promise.withResolvers ??= () => {
 };
 
 const config = getDefaultConfig(import.meta.dirname);
+// The app is in the repository root, which Metro would otherwise not watch for edits.
+config.watchFolders = [path.dirname(import.meta.dirname)];
 // In the browser preview, expo-sqlite loads SQLite as WebAssembly.
 config.resolver.assetExts.push("wasm");
 
