@@ -1,0 +1,47 @@
+import { readFile, writeFile } from "node:fs/promises";
+
+import { format, resolveConfig } from "prettier";
+
+import { COUNTRIES } from "../src/lib/data/emergency/country-table";
+
+const NAME_LANGUAGES = ["en", "hi", "bn", "mr", "te", "ta"];
+/** The IANA table of time zones by country, as installed on Linux and macOS. */
+const ZONE_TABLE_PATH = "/usr/share/zoneinfo/zone.tab";
+
+function getCountryNames(language: string): Record<string, string | undefined> {
+  return Object.fromEntries(
+    COUNTRIES.map(({ code }) => {
+      // The long form is "Hong Kong SAR China". Elsewhere the short form is an abbreviation.
+      const style = code === "HK" ? "short" : "long";
+      return [code, new Intl.DisplayNames(language, { type: "region", style }).of(code)];
+    }),
+  );
+}
+
+/** Returns each zone's IANA id and its ICU id, since phones report both Asia/Kolkata and Asia/Calcutta. */
+function getTimeZones(zoneTable: string, countryCode: string): string[] {
+  const timeZones = zoneTable
+    .split("\n")
+    .map((line) => line.split("\t"))
+    .filter(([code]) => code === countryCode)
+    .flatMap(([, , timeZone = ""]) => [
+      timeZone,
+      new Intl.DateTimeFormat("en", { timeZone }).resolvedOptions().timeZone,
+    ]);
+  return [...new Set(timeZones)].sort();
+}
+
+async function writeJson(path: string, value: object): Promise<void> {
+  const options = { ...(await resolveConfig(path)), filepath: path };
+  await writeFile(path, await format(JSON.stringify(value), options));
+}
+
+const zoneTable = await readFile(ZONE_TABLE_PATH, "utf8");
+await writeJson(
+  "locales/country-names.json",
+  Object.fromEntries(NAME_LANGUAGES.map((language) => [language, getCountryNames(language)])),
+);
+await writeJson(
+  "src/lib/data/emergency/time-zones.json",
+  Object.fromEntries(COUNTRIES.map(({ code }) => [code, getTimeZones(zoneTable, code)])),
+);
