@@ -1,29 +1,72 @@
 import type { FastifyReply } from "fastify";
-import OpenAI, { APIConnectionError, APIConnectionTimeoutError, APIError } from "openai";
+import { FormData, Pool } from "undici";
 
 import { ApiError } from "../http/api-error";
 
-type ClientSettings = { baseUrl: string; apiKey?: string; timeoutMs: number };
+export type ModelResponse = { mediaType: string; content: Buffer };
 
-/** Returns a client for a self-hosted server that speaks the OpenAI-compatible protocol. */
-export function createModelClient({ baseUrl, apiKey, timeoutMs }: ClientSettings): OpenAI {
-  // The library takes each unset option from an OPENAI_* variable, which may hold another
-  // service's credentials. This variable has no option that overrides it.
-  delete process.env.OPENAI_CUSTOM_HEADERS;
-  return new OpenAI({
-    baseURL: baseUrl,
-    // The library requires a key. A null header keeps the dummy value out of the request.
-    apiKey: apiKey ?? "unused",
-    defaultHeaders: apiKey === undefined ? { Authorization: null } : undefined,
-    adminAPIKey: null,
-    organization: null,
-    project: null,
-    logLevel: "off",
-    timeout: timeoutMs,
-    maxRetries: 0,
-    // Users' text goes to the configured address only.
-    fetchOptions: { redirect: "error" },
+type ModelClient = {
+  /** Posts `body` as JSON, unless it is a form. Every failure is an `ApiError`. */
+  post: (path: string, body: FormData | object, signal: AbortSignal) => Promise<ModelResponse>;
+};
+
+/** About 20 minutes of WAV speech, the largest kind of response. */
+const MAX_RESPONSE_BYTES = 64 * 1024 * 1024;
+
+export class ModelStatusError extends ApiError {
+  readonly modelStatus: number;
+
+  constructor(modelStatus: number) {
+    // A server answers 503 while it loads its model, and 429 or 503 when its queue is full.
+    const isBusy = modelStatus === 429 || modelStatus === 503;
+    super(
+      isBusy ? "service_unavailable" : "inference_failed",
+      `the model server responded with status ${modelStatus}`,
+    );
+    this.modelStatus = modelStatus;
+  }
+}
+
+/**
+ * Returns a client for a self-hosted server that speaks the OpenAI-compatible protocol. It follows
+ * no redirect, so users' text goes to `baseUrl` only. `fetch` would double a translation's CPU time.
+ */
+export function createModelClient(baseUrl: string, apiKey?: string): ModelClient {
+  const { origin, pathname } = new URL(baseUrl);
+  const basePath = pathname.replace(/\/$/, "");
+  const formHeaders = { Authorization: apiKey && `Bearer ${apiKey}` };
+  const jsonHeaders = { ...formHeaders, "Content-Type": "application/json" };
+  const pool = new Pool(origin, {
+    maxResponseSize: MAX_RESPONSE_BYTES,
+    // The deadline signal limits the wait for a response.
+    headersTimeout: 0,
+    bodyTimeout: 0,
   });
+
+  return {
+    async post(path, body, signal) {
+      const isForm = body instanceof FormData;
+      try {
+        const response = await pool.request({
+          method: "POST",
+          path: basePath + path,
+          headers: isForm ? formHeaders : jsonHeaders,
+          body: isForm ? body : JSON.stringify(body),
+          signal,
+        });
+        const content = Buffer.from(await response.body.arrayBuffer());
+        if (response.statusCode !== 200) {
+          throw new ModelStatusError(response.statusCode);
+        }
+        return { mediaType: String(response.headers["content-type"] ?? ""), content };
+      } catch (cause) {
+        signal.throwIfAborted();
+        throw cause instanceof ApiError
+          ? cause
+          : new ApiError("service_unavailable", "the model server connection failed", { cause });
+      }
+    },
+  };
 }
 
 /**
@@ -48,33 +91,4 @@ export function createDeadlineSignal(reply: FastifyReply, timeoutMs: number): Ab
     reply.raw.once("close", handleClose);
   }
   return controller.signal;
-}
-
-function toInferenceError(cause: unknown): ApiError {
-  if (cause instanceof APIConnectionTimeoutError) {
-    return new ApiError("inference_timeout", "the model server did not respond", { cause });
-  }
-  if (cause instanceof APIConnectionError) {
-    return new ApiError("service_unavailable", "the model server is unreachable", { cause });
-  }
-  if (cause instanceof APIError) {
-    // A server answers 503 while it loads its model, and 429 or 503 when its queue is full.
-    const isBusy = cause.status === 429 || cause.status === 503;
-    const message = `the model server responded with status ${cause.status}`;
-    return new ApiError(isBusy ? "service_unavailable" : "inference_failed", message, { cause });
-  }
-  return new ApiError("inference_failed", "the model server's response is unreadable", { cause });
-}
-
-/** Runs `sendRequest`, which must pass `signal` to the client, and throws its failure as an ApiError. */
-export async function callModelServer<Result>(
-  signal: AbortSignal,
-  sendRequest: () => Promise<Result>,
-): Promise<Result> {
-  try {
-    return await sendRequest();
-  } catch (error) {
-    signal.throwIfAborted();
-    throw error instanceof ApiError ? error : toInferenceError(error);
-  }
 }

@@ -1,8 +1,6 @@
-import type OpenAI from "openai";
-
 import type { Config } from "../config";
 import { ApiError } from "../http/api-error";
-import { callModelServer, createModelClient } from "./client";
+import { createModelClient } from "./client";
 import { parseCompletion, type ReplyFormat } from "./reply-format";
 import { getPenalty, isFatal, type Problem, type Review } from "./reply-review";
 
@@ -39,9 +37,9 @@ function createCompletionBody(
   config: Config,
   { systemPrompt, data, image, format, maxTokens }: ChatRequest<unknown>,
   corrections?: string[],
-): OpenAI.ChatCompletionCreateParamsNonStreaming {
+): object {
   const text = JSON.stringify({ ...data, corrections });
-  let content: OpenAI.ChatCompletionUserMessageParam["content"] = text;
+  let content: string | object[] = text;
   if (image && config.LLM_ACCEPTS_IMAGES) {
     // Ollama accepts an image only as base64.
     const url = `data:${image.mediaType};base64,${image.content.toString("base64")}`;
@@ -90,21 +88,15 @@ async function retryOnce<Result>(
 }
 
 export function createLanguageModel(config: Config): LanguageModel {
-  const client = createModelClient({
-    baseUrl: config.LLM_BASE_URL,
-    apiKey: config.LLM_API_KEY,
-    timeoutMs: config.INFERENCE_TIMEOUT_MS,
-  });
+  const client = createModelClient(config.LLM_BASE_URL, config.LLM_API_KEY);
 
   return {
     requestReply: (request, reviewReply) =>
       retryOnce(async (corrections) => {
         const { format, signal } = request;
         const body = createCompletionBody(config, request, corrections);
-        const completion = await callModelServer(signal, () =>
-          client.chat.completions.create(body, { signal }),
-        );
-        const parsed = parseCompletion(completion, format);
+        const { content } = await client.post("/chat/completions", body, signal);
+        const parsed = parseCompletion(content.toString(), format);
         if ("problem" in parsed) {
           return { problems: [parsed.problem] };
         }

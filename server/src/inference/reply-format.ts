@@ -1,5 +1,6 @@
 import { z } from "zod";
 
+import { parseJson } from "./parse-json";
 import type { Problem } from "./reply-review";
 
 export type ReplyFormat<Reply> = {
@@ -42,19 +43,15 @@ export function defineReplyFormat<Reply>(
 /** Parses the JSON object in `content`, ignoring reasoning, a preamble or a code fence around it. */
 function parseJsonObject(content: string): unknown {
   const answer = content.replace(/^\s*<think>.*?(<\/think>|$)/s, "");
-  try {
-    return JSON.parse(answer.slice(answer.indexOf("{"), answer.lastIndexOf("}") + 1));
-  } catch {
-    return undefined;
-  }
+  return parseJson(answer.slice(answer.indexOf("{"), answer.lastIndexOf("}") + 1));
 }
 
-/** Returns the reply in the body of a chat completion response, or why there is none. */
+/** Returns the reply in the `body` of a chat completion response, or why there is none. */
 export function parseCompletion<Reply>(
-  completion: unknown,
+  body: string,
   format: ReplyFormat<Reply>,
 ): { reply: Reply } | { problem: Problem } {
-  const choice = completionSchema.safeParse(completion).data?.choices[0];
+  const choice = completionSchema.safeParse(parseJson(body)).data?.choices[0];
   if (choice?.finish_reason === "length") {
     return { problem: TRUNCATED_REPLY };
   }

@@ -2,12 +2,10 @@ import type { SpeakRequest, Voice } from "@lehja/contract";
 
 import type { Config } from "../config";
 import { ApiError } from "../http/api-error";
-import { callModelServer, createModelClient } from "./client";
-
-type SpeechAudio = { mediaType: string; content: Buffer };
+import { createModelClient, type ModelResponse } from "./client";
 
 export type Synthesizer = {
-  synthesizeSpeech: (request: SpeakRequest, signal: AbortSignal) => Promise<SpeechAudio>;
+  synthesizeSpeech: (request: SpeakRequest, signal: AbortSignal) => Promise<ModelResponse>;
 };
 
 /** Byte offsets in the standard WAV header. Each size counts the bytes after its own field. */
@@ -25,20 +23,12 @@ function writeWavSizes(content: Buffer): void {
   }
 }
 
-/** Reads the whole response, so that a stream that breaks is an error instead of half a sentence. */
-async function readSpeechAudio(response: Response): Promise<SpeechAudio> {
-  const mediaType = response.headers.get("Content-Type") ?? "";
-  const content = Buffer.from(await response.arrayBuffer());
-  const isWav = hasWavHeader(content);
-  const isEmpty = content.length <= (isWav ? WAV_OFFSETS.samples : 0);
+function assertHasAudio({ mediaType, content }: ModelResponse): void {
+  const isEmpty = content.length <= (hasWavHeader(content) ? WAV_OFFSETS.samples : 0);
   if (!mediaType.startsWith("audio/") || isEmpty) {
     const description = `${content.length} bytes of Content-Type "${mediaType}"`;
     throw new ApiError("inference_failed", `TTS_BASE_URL returned no audio: ${description}`);
   }
-  if (isWav) {
-    writeWavSizes(content);
-  }
-  return { mediaType, content };
 }
 
 export function createSynthesizer(config: Config): Synthesizer | null {
@@ -46,7 +36,7 @@ export function createSynthesizer(config: Config): Synthesizer | null {
   if (baseUrl === undefined || model === undefined) {
     return null;
   }
-  const client = createModelClient({ baseUrl, timeoutMs: config.INFERENCE_TIMEOUT_MS });
+  const client = createModelClient(baseUrl);
   // An empty name selects the model's default voice on Ollama and LocalAI.
   const standardVoiceName = config.TTS_STANDARD_VOICE ?? "";
   const voiceNames: Record<Voice, string> = {
@@ -55,19 +45,22 @@ export function createSynthesizer(config: Config): Synthesizer | null {
   };
 
   return {
-    synthesizeSpeech: ({ text, lang, voice }, signal) => {
+    synthesizeSpeech: async ({ text, lang, voice }, signal) => {
       const body = {
         model,
         input: text,
         voice: voiceNames[voice],
         // The only container that Ollama produces.
-        response_format: "wav" as const,
+        response_format: "wav",
         // LocalAI's extension, which Ollama ignores.
         language: new Intl.Locale(lang).language,
       };
-      return callModelServer(signal, async () =>
-        readSpeechAudio(await client.audio.speech.create(body, { signal })),
-      );
+      const audio = await client.post("/audio/speech", body, signal);
+      assertHasAudio(audio);
+      if (hasWavHeader(audio.content)) {
+        writeWavSizes(audio.content);
+      }
+      return audio;
     },
   };
 }

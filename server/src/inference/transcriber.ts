@@ -1,9 +1,10 @@
-import { BadRequestError } from "openai";
+import { FormData } from "undici";
 import { z } from "zod";
 
 import type { Config } from "../config";
 import { ApiError } from "../http/api-error";
-import { callModelServer, createModelClient } from "./client";
+import { createModelClient, ModelStatusError } from "./client";
+import { parseJson } from "./parse-json";
 
 const transcriptionSchema = z.object({
   text: z.string(),
@@ -35,34 +36,54 @@ export type Transcriber = {
  */
 const MAX_SEGMENT_BYTES = 100_000;
 
+function createForm(model: string, request: TranscriptionRequest, language?: string): FormData {
+  const form = new FormData();
+  form.set("model", model);
+  form.set("file", request.file);
+  form.set("response_format", "verbose_json");
+  if (language) {
+    form.set("language", language);
+  }
+  if (request.prompt) {
+    form.set("prompt", request.prompt);
+  }
+  // The remaining fields are whisper.cpp's. vLLM ignores fields that it does not know.
+  form.set("max_len", String(MAX_SEGMENT_BYTES));
+  if (request.languageCode) {
+    // The probabilities cost an extra encoder pass, and only detection uses them.
+    form.set("no_language_probabilities", "true");
+  }
+  return form;
+}
+
 export function createTranscriber(config: Config): Transcriber | null {
   const { STT_BASE_URL: baseUrl, STT_MODEL: model } = config;
   if (baseUrl === undefined || model === undefined) {
     return null;
   }
-  const client = createModelClient({ baseUrl, timeoutMs: config.INFERENCE_TIMEOUT_MS });
+  const client = createModelClient(baseUrl);
 
-  const sendAudio = (request: TranscriptionRequest, language?: string): Promise<unknown> => {
-    const { file, languageCode, prompt, signal } = request;
-    // vLLM ignores fields that it does not know.
-    const whisperCppFields = {
-      max_len: MAX_SEGMENT_BYTES,
-      // The probabilities cost an extra encoder pass, and only detection uses them.
-      no_language_probabilities: languageCode === undefined ? undefined : true,
-    };
-    return client.audio.transcriptions.create(
-      { model, file, language, prompt, response_format: "verbose_json", ...whisperCppFields },
-      { signal },
-    );
+  const sendAudio = async (
+    request: TranscriptionRequest,
+    language?: string,
+  ): Promise<Transcription> => {
+    const form = createForm(model, request, language);
+    const { content } = await client.post("/audio/transcriptions", form, request.signal);
+    // whisper.cpp 1.8 answers 200 with `{"error"}` for audio that it cannot decode.
+    const result = transcriptionSchema.safeParse(parseJson(content.toString()));
+    if (!result.success) {
+      throw new ApiError("inference_failed", "the response of STT_BASE_URL has no transcript");
+    }
+    return result.data;
   };
 
   // whisper.cpp assumes English unless `language` is "auto". vLLM refuses "auto" before it decodes
   // the audio, and detects the language when the field is absent.
-  const sendAudioForDetection = async (request: TranscriptionRequest): Promise<unknown> => {
+  const sendAudioForDetection = async (request: TranscriptionRequest): Promise<Transcription> => {
     try {
       return await sendAudio(request, "auto");
     } catch (error) {
-      if (error instanceof BadRequestError) {
+      if (error instanceof ModelStatusError && error.modelStatus === 400) {
         return sendAudio(request);
       }
       throw error;
@@ -70,17 +91,9 @@ export function createTranscriber(config: Config): Transcriber | null {
   };
 
   return {
-    transcribeAudio: async (request) => {
-      const { languageCode, signal } = request;
-      const response = await callModelServer(signal, () =>
-        languageCode ? sendAudio(request, languageCode) : sendAudioForDetection(request),
-      );
-      // whisper.cpp 1.8 answers 200 with `{"error"}` for audio that it cannot decode.
-      const result = transcriptionSchema.safeParse(response);
-      if (!result.success) {
-        throw new ApiError("inference_failed", "the response of STT_BASE_URL has no transcript");
-      }
-      return result.data;
-    },
+    transcribeAudio: (request) =>
+      request.languageCode
+        ? sendAudio(request, request.languageCode)
+        : sendAudioForDetection(request),
   };
 }
