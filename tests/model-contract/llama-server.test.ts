@@ -5,6 +5,7 @@ import { z } from "zod";
 import { createTestAccount } from "../support/test-accounts";
 import { startTestApi, type TestApi } from "../support/test-api";
 import { createTestClient, type TestClient } from "../support/test-client";
+import { readScanFixture, requestScan } from "../support/test-scans";
 import { requestTranslation } from "../support/test-translations";
 import { isLlamaServerInstalled, startLlamaServer } from "./llama-server";
 
@@ -77,6 +78,12 @@ describe.skipIf(!isInstalled)("llama-server with a random-weight model", () => {
     await requestTranslation(client, { includeExplanation: true });
 
     expect(await fetchReplyFields()).toEqual(["rationale", "alternatives", "culturalNotes"]);
+  });
+
+  test("enforces the scan schema", async () => {
+    await requestScan(client, readScanFixture("bilingual-sign.png"), { sourceLang: "hi" });
+
+    expect(await fetchReplyFields()).toEqual(["detectedLang", "blocks", "sceneNotes"]);
   });
 
   test("fits 2,000 Malayalam characters in the context, at one token a byte", async () => {

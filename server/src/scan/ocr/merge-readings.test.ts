@@ -1,0 +1,55 @@
+import { describe, expect, test } from "vitest";
+
+import { mergeHanReadings } from "./merge-han";
+import { mergeLatinReadings } from "./merge-latin";
+import { mergeMixedScripts } from "./merge-mixed-scripts";
+import { joinTokens, type Token } from "./tokens";
+
+const COLUMN_WIDTH = 20;
+
+/** Returns a token for each match of `pattern`, positioned by its columns in `text`. */
+function createTokens(text: string, pattern: RegExp, confidence: number): Token[] {
+  return Array.from(text.matchAll(pattern), ({ 0: match, index }) => ({
+    text: match,
+    confidence,
+    spaceProbability: text[index - 1] === " " ? 1 : 0,
+    left: index * COLUMN_WIDTH,
+    right: (index + match.length) * COLUMN_WIDTH,
+  }));
+}
+
+describe.each([
+  {
+    merge: mergeLatinReadings,
+    cases: [
+      ["restores accents and spaces", "bledur", "blé dur", 0.9, "blé dur"],
+      ["takes a letter that PaddleOCR lacks", "StraBe", "Straße", 0.9, "Straße"],
+      ["keeps a word whole after a missed letter", "de outarde", "de moutarde", 0.9, "de moutarde"],
+      ["keeps a decimal point that Tesseract missed", "2.5 ml", "25 ml", 0.9, "2.5 ml"],
+      ["ignores Tesseract's doubtful letters", "peanut", "pcamut", 0.4, "peanut"],
+    ] as const,
+  },
+  {
+    merge: mergeMixedScripts,
+    cases: [
+      ["takes a Latin unit from PaddleOCR", "     500 mg", "गोली 500 09", 0.8, "गोली 500 mg"],
+      ["keeps a letter that looks like a digit", "   3", "চা ও জল", 0.9, "চা ও জল"],
+      ["keeps Cyrillic that looks like Latin", "KACCA", "КАССА", 0.9, "КАССА"],
+    ] as const,
+  },
+  {
+    merge: mergeHanReadings,
+    cases: [
+      ["replaces a doubtful character", "小麦 含", "小雪を含む", 0.1, "小麦を含む"],
+      ["keeps a decimal point that Tesseract missed", "9.6克", "96克", 0.9, "9.6克"],
+      ["keeps a character that PaddleOCR skipped", " 前", "駅前", 0.1, "駅前"],
+    ] as const,
+  },
+])("$merge.name", ({ merge, cases }) => {
+  test.each([...cases])("%s", (_title, paddleText, tesseractText, confidence, expectedText) => {
+    const paddleCharacters = createTokens(paddleText, /\S/g, 0.99);
+    const tesseractWords = createTokens(tesseractText, /\S+/g, confidence);
+
+    expect(joinTokens(merge(paddleCharacters, tesseractWords))).toBe(expectedText);
+  });
+});

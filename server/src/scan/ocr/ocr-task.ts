@@ -1,0 +1,17 @@
+import type { BoundingBox, ErrorCode, ScanQuery } from "@lehja/contract";
+
+export type OcrLanguages = Pick<ScanQuery, "sourceLang" | "homeLang" | "hintLang">;
+
+/** The message that the OCR thread receives. */
+export type OcrTask = {
+  file: Uint8Array;
+  languages: OcrLanguages;
+  tesseractDataDirectory: string;
+  /** In shared memory. The main thread sets it to 1 when it no longer needs the result. */
+  cancellationFlag: Int32Array;
+};
+
+export type TextBlock = { text: string; bbox: BoundingBox };
+
+/** An ApiError loses its class between threads, so the OCR thread returns its fields. */
+export type OcrResult = { blocks: TextBlock[] } | { error: { code: ErrorCode; message: string } };
