@@ -1,6 +1,7 @@
+import type { BoundingBox } from "@lehja/contract";
 import { expect, test } from "vitest";
 
-import { getBlockRect, getContainedRect } from "./overlay-geometry";
+import { getBlockRect, getContainedRect, trimOverlaps } from "./overlay-geometry";
 
 const VIEW_SIZE = { width: 360, height: 480 };
 
@@ -33,4 +34,26 @@ test("enlarges an image that is smaller than the view", () => {
     width: 360,
     height: 480,
   });
+});
+
+test("the boxes of tilted lines are cut until they only touch", () => {
+  const boxes: BoundingBox[] = [
+    [0, 0, 1, 0.5],
+    [0, 0.25, 1, 0.5],
+    [0, 0.5, 1, 0.5],
+  ];
+
+  expect(boxes.map((bbox) => trimOverlaps(bbox, boxes))).toEqual([
+    [0, 0, 1, 0.375],
+    [0, 0.375, 1, 0.25],
+    [0, 0.625, 1, 0.375],
+  ]);
+});
+
+test("a box beside another is cut in width", () => {
+  expect(trimOverlaps([0, 0, 0.625, 0.5], [[0.5, 0.125, 0.5, 0.5]])).toEqual([0, 0, 0.5625, 0.5]);
+});
+
+test("a box that overlaps no other stays whole", () => {
+  expect(trimOverlaps([0, 0, 0.25, 0.5], [[0.5, 0.25, 0.5, 0.5]])).toEqual([0, 0, 0.25, 0.5]);
 });

@@ -21,3 +21,38 @@ export function getBlockRect(bbox: BoundingBox, imageRect: Rect): Rect {
     height: height * imageRect.height,
   };
 }
+
+type Interval = { start: number; end: number };
+
+function toIntervals([x, y, width, height]: BoundingBox): Record<"x" | "y", Interval> {
+  return { x: { start: x, end: x + width }, y: { start: y, end: y + height } };
+}
+
+/** Returns the shared fraction of the shorter interval: at most 0 if apart, and 1 if nested. */
+function getOverlapRatio(a: Interval, b: Interval): number {
+  const sharedLength = Math.min(a.end, b.end) - Math.max(a.start, b.start);
+  return sharedLength / Math.min(a.end - a.start, b.end - b.start);
+}
+
+/**
+ * The boxes of tilted lines overlap, and one translation would hide part of another. This cuts `bbox`
+ * at the middle of each overlap with `neighbors`, on the axis that loses less. Nested boxes stay.
+ */
+export function trimOverlaps(bbox: BoundingBox, neighbors: BoundingBox[]): BoundingBox {
+  const own = toIntervals(bbox);
+  const trimmed = toIntervals(bbox);
+  for (const other of neighbors.map(toIntervals)) {
+    const ratios = { x: getOverlapRatio(own.x, other.x), y: getOverlapRatio(own.y, other.y) };
+    const axis = ratios.x < ratios.y ? "x" : "y";
+    if (ratios[axis] > 0 && ratios[axis] < 1) {
+      const interval = trimmed[axis];
+      if (own[axis].start < other[axis].start) {
+        interval.end = Math.min(interval.end, (other[axis].start + own[axis].end) / 2);
+      } else {
+        interval.start = Math.max(interval.start, (own[axis].start + other[axis].end) / 2);
+      }
+    }
+  }
+  const { x, y } = trimmed;
+  return [x.start, y.start, x.end - x.start, y.end - y.start];
+}

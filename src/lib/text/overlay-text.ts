@@ -9,21 +9,31 @@ const FONT_SIZE_STEP = 0.95;
 /** Rotated text is harder to read, so it has to be this many times larger. */
 const MIN_ROTATION_GAIN = 1.8;
 
-// Widths and line heights are estimates, in ems, for the system fonts. The first match applies.
-const CHARACTER_WIDTHS: [RegExp, number][] = [
+/** Estimates, in ems, for the system fonts. The first pattern that matches applies. */
+type Metrics = [RegExp, number][];
+
+const CHARACTER_WIDTHS: Metrics = [
   [/[iljtfr.,:;'!|()]/, 0.35],
   [/[mwMW]/, 0.9],
   [/[a-z0-9]/, 0.59],
   [/\p{Mn}/u, 0.1],
-  // Tamil to Sinhala, then the Chinese, Japanese and Korean blocks.
-  [/[\u0B80-\u0DFF\u2E80-\uD7AF\uFF00-\uFFEF]/, 1],
+  // Tamil to Sinhala, Myanmar, and the Chinese, Japanese and Korean blocks.
+  [/[\u0B80-\u0DFF\u1000-\u109F\u2E80-\uD7AF\uFF00-\uFFEF]/, 1],
 ];
 const DEFAULT_CHARACTER_WIDTH = 0.68;
 const SPACE_WIDTH = 0.28;
-const LINE_HEIGHT = 1.25;
-const TALL_LINE_HEIGHT = 1.5;
-/** A letter outside the Latin, Greek and Cyrillic blocks. */
-const TALL_LETTER = /(?=\p{L})[\u0530-\uFFFF]/u;
+
+const LINE_HEIGHTS: Metrics = [
+  // Tibetan and Myanmar.
+  [/[\u0F00-\u109F]/, 2.85],
+  // Arabic.
+  [/[\u0600-\u06FF]/, 1.95],
+  // Kannada.
+  [/[\u0C80-\u0CFF]/, 1.65],
+  // Any other letter past the Latin, Greek and Cyrillic blocks.
+  [/(?=\p{L})[\u0530-\uFFFF]/u, 1.5],
+];
+const DEFAULT_LINE_HEIGHT = 1.25;
 
 /** A word, or one character of a script that wraps without spaces: Thai, Lao, Myanmar, Khmer, CJK. */
 const UNBREAKABLE_RUN =
@@ -31,9 +41,12 @@ const UNBREAKABLE_RUN =
 
 type Run = { width: number; spaceWidth: number };
 
+function findMetric(metrics: Metrics, text: string): number | undefined {
+  return metrics.find(([pattern]) => pattern.test(text))?.[1];
+}
+
 function getCharacterWidth(character: string): number {
-  const match = CHARACTER_WIDTHS.find(([pattern]) => pattern.test(character));
-  return match?.[1] ?? DEFAULT_CHARACTER_WIDTH;
+  return findMetric(CHARACTER_WIDTHS, character) ?? DEFAULT_CHARACTER_WIDTH;
 }
 
 function measureRuns(paragraph: string): Run[] {
@@ -66,7 +79,7 @@ function countLines(runs: Run[], lineWidth: number): number {
 /** Returns the largest font size, and the direction, at which `text` wraps within `box`. */
 export function fitText(text: string, box: Size): TextFit {
   const paragraphs = text.split("\n").map(measureRuns);
-  const lineHeight = TALL_LETTER.test(text) ? TALL_LINE_HEIGHT : LINE_HEIGHT;
+  const lineHeight = findMetric(LINE_HEIGHTS, text) ?? DEFAULT_LINE_HEIGHT;
 
   function getTextHeight(fontSize: number, width: number): number {
     const lineCount = paragraphs.reduce((sum, runs) => sum + countLines(runs, width / fontSize), 0);

@@ -1,0 +1,36 @@
+import { findTranslation } from "@/src/lib/data/translations";
+
+import { selectOwnerId } from "./account";
+import { scanCleared } from "./camera";
+import { recordsChanged } from "./records";
+import type { StartListening } from "./types";
+
+export function addCameraListeners(startListening: StartListening): void {
+  // One rule deletes the temporary file after a save, a cancellation and a sign-out.
+  startListening({
+    predicate: (_action, state, previousState) =>
+      state.camera.photo?.uri !== previousState.camera.photo?.uri,
+    effect: (_action, { getOriginalState, extra }) => {
+      const { photo } = getOriginalState().camera;
+      if (photo) {
+        extra.fileStorage.deleteFile(photo.uri);
+      }
+    },
+  });
+
+  // Closes the shown scan when its history item is deleted.
+  startListening({
+    actionCreator: recordsChanged,
+    effect: async (_action, { dispatch, getState, extra }) => {
+      const { result } = getState().camera;
+      if (result?.translationId === undefined) {
+        return;
+      }
+      const ownerId = selectOwnerId(getState());
+      const stored = await findTranslation(extra.database, ownerId, result.translationId);
+      if (stored === null && getState().camera.result === result) {
+        dispatch(scanCleared());
+      }
+    },
+  });
+}
