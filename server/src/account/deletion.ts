@@ -2,7 +2,7 @@ import { isRenewingSubscription } from "@lehja/contract";
 import { eq, lte } from "drizzle-orm";
 
 import type { Database } from "../db/connection";
-import { translations } from "../db/schema/translations";
+import { syncCheckpoints, translations } from "../db/schema/translations";
 import { entitlements, purchases, users } from "../db/schema/users";
 import { ApiError } from "../http/api-error";
 import { findEntitlementRow, resolveEntitlement } from "./entitlements";
@@ -24,6 +24,7 @@ export async function deleteAccount(database: Database, userId: string, time: Da
     }
 
     await transaction.delete(translations).where(eq(translations.userId, userId));
+    await transaction.delete(syncCheckpoints).where(eq(syncCheckpoints.userId, userId));
     await transaction.delete(entitlements).where(eq(entitlements.userId, userId));
     await transaction.delete(purchases).where(eq(purchases.userId, userId));
     await transaction

@@ -78,6 +78,7 @@ test("keeps the rows that have not expired", async () => {
     "purchases",
     "sessions",
     "sign_in_codes",
+    "sync_checkpoints",
     "token_pairs",
     "translations",
     "usage_records",
@@ -93,6 +94,7 @@ test("removes an idle user's codes, sessions and usage, and keeps the account", 
   expect(await listNonEmptyTables()).toEqual([
     "entitlements",
     "purchases",
+    "sync_checkpoints",
     "translations",
     "users",
   ]);
