@@ -108,10 +108,10 @@ describe("phrases", () => {
   });
 
   test("keep the picked pair after a restart", async () => {
-    const { restartApp } = await openPhrases();
+    const app = await openPhrases();
     await pickJapanese();
 
-    await restartApp();
+    await app.restartApp();
     await pressButton("Emergency phrases");
 
     expect(await screen.findByText(JAPANESE_AMBULANCE_PHRASE)).toBeOnTheScreen();
