@@ -17,10 +17,10 @@ export type LanguageDetector = { detectLanguage: (text: string, homeLang: string
 
 export const MIN_DETECTION_CONFIDENCE = 0.6;
 
-const MAX_CANDIDATE_COUNT = 5;
+export const MAX_CANDIDATE_COUNT = 5;
 const MAX_SAMPLE_WORD_COUNT = 50;
 /** Other scripts borrow Latin words ("मुझे Dolo tablet चाहिए") far more often than the reverse. */
-const MIN_NON_LATIN_SHARE = 0.3;
+export const MIN_NON_LATIN_SHARE = 0.3;
 
 /** Returns lower-case words from all parts of `text`, which may open in another language. */
 function sampleWords(text: string): string[] {

@@ -6,8 +6,8 @@ import type { TextPair } from "./text-pair";
 
 /** Text that reads the same in every script. */
 const CODE_PATTERNS = [
-  // A name before a number: "PNR 4521", "Dolo 650", "Rs. 40".
-  /\b[A-Z][A-Za-z]*[ .:#-]{0,3}(?=\d)/g,
+  // A name before a number: "PNR 4521", "Dolo 650", "Rs. 40". The first word needs no capital.
+  /(?:\b[A-Z]|^[a-z])[A-Za-z]*[ .:#-]{0,3}(?=\d)/g,
   // A unit or suffix after a number: "500 mg", "12A".
   /(?<=\d) ?[µμ]?[A-Za-z]{1,3}\b|(?<=\d)[A-Z]+|°[CF]/g,
   // A brand with an inner capital: "iPhone", "WhatsApp".

@@ -12,7 +12,7 @@ import { getBaseCategory } from "./lexicon/lexicon-file";
 import { dropDuplicateFlags } from "./merge-flags";
 import type { TextPair } from "./text-pair";
 
-const CRITICAL_CATEGORIES = ["dosage", "allergy", "danger", "urgency"] as const;
+export const CRITICAL_CATEGORIES = ["dosage", "allergy", "danger", "urgency"] as const;
 
 type CriticalCategory = (typeof CRITICAL_CATEGORIES)[number];
 type TermFlagCategory = CriticalCategory | Allergen;

@@ -7,6 +7,7 @@ const NUMBERS_WITH_UNIT = /\d ?[a-z]{1,3}\b/gi;
 /** A capital after the first letter marks a code or a brand: PNR, iPhone. */
 const CODE = /.\p{Lu}/u;
 const CAPITALIZED = /^\p{Lu}/u;
+const MIN_SENTENCE_WORD_COUNT = 3;
 
 const REPEATED_SENTENCE: Problem = {
   code: "untranslated",
@@ -22,7 +23,7 @@ const REPEATED_PHRASE: Problem = {
 };
 
 function normalizeText(text: string): string {
-  return text.replace(NON_LETTERS, "").toLowerCase();
+  return text.normalize("NFKC").replace(NON_LETTERS, "").toLowerCase();
 }
 
 /** Returns a problem if the translation repeats a source that has words to translate. */
@@ -33,8 +34,10 @@ export function findEchoProblems({ sourceText, targetText }: TextPair): Problem[
   const allWords = splitWords(sourceText.replace(NUMBERS_WITH_UNIT, " "));
   const words = allWords.filter((word) => !CODE.test(word));
   if (words.length === 0) {
-    return [];
+    // Several codes in a row are more likely a sentence that was typed in capitals.
+    return allWords.length >= MIN_SENTENCE_WORD_COUNT ? [REPEATED_PHRASE] : [];
   }
   const commonWords = words.filter((word) => !CAPITALIZED.test(word));
-  return [words.length >= 3 && commonWords.length >= 2 ? REPEATED_SENTENCE : REPEATED_PHRASE];
+  const isSentence = words.length >= MIN_SENTENCE_WORD_COUNT && commonWords.length >= 2;
+  return [isSentence ? REPEATED_SENTENCE : REPEATED_PHRASE];
 }

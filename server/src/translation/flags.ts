@@ -1,9 +1,12 @@
-import { isAllergen, isSafetyMode, type Flag, type Mode } from "@lehja/contract";
+import { isAllergen, type Flag, type Mode } from "@lehja/contract";
 
 import { mergeFlags } from "../safety/merge-flags";
-import { findTermFlags } from "../safety/term-flags";
+import { findTermFlags, getFlaggedCategories } from "../safety/term-flags";
 import type { TextPair } from "../safety/text-pair";
 import type { ModelFlag } from "./translation-reply";
+
+/** A flag without a category is shown in the modes that show this one. */
+const DEFAULT_CATEGORY_BY_KIND = { allergen: "allergy", critical: "danger" } as const;
 
 /** The category decides the kind, whichever kind the model gave. */
 function correctKind(flag: ModelFlag): Flag {
@@ -13,9 +16,8 @@ function correctKind(flag: ModelFlag): Flag {
   return { ...flag, kind: isAllergen(flag.category) ? "allergen" : "critical" };
 }
 
-function isShownInMode({ kind, category }: Flag, mode: Mode): boolean {
-  const isAboutAllergy = kind === "allergen" || category === "allergy";
-  return isSafetyMode(mode) || (mode === "restaurant" && isAboutAllergy);
+function isShownInMode({ kind, category }: ModelFlag, mode: Mode): boolean {
+  return getFlaggedCategories(mode).includes(category ?? DEFAULT_CATEGORY_BY_KIND[kind]);
 }
 
 function isSpanInText({ span }: Flag, { sourceText, targetText }: TextPair): boolean {
@@ -30,7 +32,7 @@ export function collectFlags(
   modelFlags: ModelFlag[] = [],
 ): Flag[] {
   const validModelFlags = modelFlags
-    .map(correctKind)
-    .filter((flag) => isShownInMode(flag, mode) && isSpanInText(flag, pair));
+    .filter((flag) => isShownInMode(flag, mode) && isSpanInText(flag, pair))
+    .map(correctKind);
   return mergeFlags([...mismatchFlags, ...findTermFlags(pair, mode)], validModelFlags);
 }

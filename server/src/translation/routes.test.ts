@@ -79,6 +79,7 @@ test.each([
 
 test.each([
   { text: " \n " },
+  { text: "\u200b \u200e" },
   { sourceLang: "klingon" },
   { targetLang: "detect" },
   { targetLang: "hi-Latn" },

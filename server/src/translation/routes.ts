@@ -3,20 +3,28 @@ import {
   explanationSchema,
   getMaxLength,
   PRO_MAX_LENGTH,
+  TARGET_MAX_LENGTH,
   translateRequestSchema,
   translateResponseSchema,
 } from "@lehja/contract";
 
 import { assertModeAllowed, assertPro, assertTextLength } from "../account/plan-limits";
 import type { Dependencies } from "../dependencies";
+import { ApiError } from "../http/api-error";
 import type { App } from "../http/app-type";
 import { createDeadlineSignal } from "../inference/client";
 import { runWithQuota } from "../quota/quota";
 import { explainTranslation } from "./explain-translation";
 import { translateText } from "./translate-text";
 
-/** A translation from Chinese has up to five times the characters of its source. */
-const MAX_TARGET_LENGTH = 5 * PRO_MAX_LENGTH;
+const VISIBLE_CHARACTER = /[^\s\p{Cc}\p{Default_Ignorable_Code_Point}]/u;
+
+/** A paste can leave only zero-width characters, for which a model would invent a translation. */
+function assertVisibleText(text: string): void {
+  if (!VISIBLE_CHARACTER.test(text)) {
+    throw new ApiError("invalid_request", "text has no visible character");
+  }
+}
 
 export function registerTranslationRoutes(app: App, dependencies: Dependencies): void {
   const { config, languageModel } = dependencies;
@@ -28,6 +36,7 @@ export function registerTranslationRoutes(app: App, dependencies: Dependencies):
       const { body, caller } = request;
       assertModeAllowed(caller, body.mode);
       assertTextLength(body.text, getMaxLength(caller.isPro));
+      assertVisibleText(body.text);
 
       const signal = createDeadlineSignal(reply, config.INFERENCE_TIMEOUT_MS);
       const { result, remainingCount } = await runWithQuota(dependencies, request, async () => ({
@@ -62,7 +71,7 @@ export function registerTranslationRoutes(app: App, dependencies: Dependencies):
     async ({ body, caller }, reply) => {
       assertPro(caller, "the explanation");
       assertTextLength(body.sourceText, PRO_MAX_LENGTH);
-      assertTextLength(body.targetText, MAX_TARGET_LENGTH);
+      assertTextLength(body.targetText, TARGET_MAX_LENGTH);
 
       const signal = createDeadlineSignal(reply, config.INFERENCE_TIMEOUT_MS);
       return explainTranslation(languageModel, body, signal);

@@ -13,6 +13,8 @@ const MIN_MERGED_SIZE_RATIO = 0.7;
 const MIN_SENTENCE_SIZE = 8;
 
 const SENTENCE_END = /\p{Sentence_Terminal}\s|[。！？\n]/u;
+/** Letters repeated for emphasis ("sooooo", "hahaha"), which a translation need not repeat. */
+const REPEATED_LETTERS = /(\p{L}{1,2}?)\1{2,}/gu;
 const QUESTION_MARK = /[?？؟]/;
 /** Scripts that mark a question with a particle, or with a sign of their own. */
 // prettier-ignore
@@ -31,11 +33,11 @@ function countSentences(text: string): number {
 
 /** Returns true if the translation is too short or too long to say what the source says. */
 export function hasImplausibleSize({ sourceText, targetText }: TextPair): boolean {
-  const sourceSize = getTextSize(sourceText);
+  const minSourceSize = getTextSize(sourceText.replace(REPEATED_LETTERS, "$1"));
   const targetSize = getTextSize(targetText);
   return (
-    sourceSize > MAX_SIZE_RATIO * targetSize + SHRINK_ALLOWANCE ||
-    targetSize > MAX_SIZE_RATIO * sourceSize + GROWTH_ALLOWANCE
+    minSourceSize > MAX_SIZE_RATIO * targetSize + SHRINK_ALLOWANCE ||
+    targetSize > MAX_SIZE_RATIO * getTextSize(sourceText) + GROWTH_ALLOWANCE
   );
 }
 

@@ -20,6 +20,8 @@ describe("on Detect", () => {
     ["hello friend", "hi", { detectedLang: "en", targetText: "हैलो दोस्त" }],
     ["bhaiya station kitni door hai", "en", { detectedLang: "hi-Latn", left: 19 }],
     ["station kahan hai", "hi", { detectedLang: "hi-Latn", targetText: "स्टेशन कहाँ है?" }],
+    ["mujhe 50 µg wali dawai chahiye", "hi", { detectedLang: "hi-Latn", left: 19 }],
+    ["bhaiya mujhe yeh दवा jaldi chahiye", "hi", { detectedLang: "hi-Latn", left: 19 }],
     ["请开门", "zh-Hant", { detectedLang: "zh-Hans", targetText: "請開門" }],
   ])("translates %j into %s", async (text, targetLang, expected) => {
     expect(await translateAsGuest(text, "detect", targetLang)).toMatchObject(expected);

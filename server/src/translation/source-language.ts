@@ -6,7 +6,13 @@ import {
   type TranslateRequest,
 } from "@lehja/contract";
 
-import { MIN_DETECTION_CONFIDENCE, type LanguageDetector } from "../detection/language-detector";
+import {
+  MAX_CANDIDATE_COUNT,
+  MIN_DETECTION_CONFIDENCE,
+  MIN_NON_LATIN_SHARE,
+  type LanguageDetector,
+} from "../detection/language-detector";
+import { isInScript, splitWords } from "../detection/scripts";
 import { ApiError } from "../http/api-error";
 import { UNDETERMINED, type TranslationReply } from "./translation-reply";
 
@@ -15,9 +21,7 @@ type SourceLanguage = { tag: string; confidence: number };
 /** The detector's candidates for a text whose language the model must identify. */
 type UnknownLanguage = { tag: null; candidates: string[] };
 
-const MAX_CANDIDATE_COUNT = 5;
 const LETTER = /\p{L}/u;
-const NON_LATIN_LETTER = /[^\P{L}\p{sc=Latin}]/u;
 
 const wordSegmenter = new Intl.Segmenter("und", { granularity: "word" });
 
@@ -33,8 +37,17 @@ function hasSeveralWords(text: string): boolean {
 
 /** Returns the romanised form of `tag` if `text` is typed in Latin letters, and its base form if not. */
 function matchTagToScript(tag: string, text: string): string {
-  const isLatinText = LETTER.test(text) && !NON_LATIN_LETTER.test(text);
-  return isLatinText && getLanguage(tag).script !== "Latn" ? getRomanisedTag(tag) : getBaseTag(tag);
+  const { script, isIndian } = getLanguage(tag);
+  if (script === "Latn") {
+    return tag;
+  }
+  const words = splitWords(text);
+  const nonLatinCount = words.filter((word) => !isInScript(word, "Latn")).length;
+  // Romanised Indian text may have a word in its own script: "mujhe yeh दवा jaldi chahiye".
+  const isLatinText = isIndian
+    ? nonLatinCount < MIN_NON_LATIN_SHARE * words.length
+    : nonLatinCount === 0 && words.length > 0;
+  return isLatinText ? getRomanisedTag(tag) : getBaseTag(tag);
 }
 
 function createUncertainError(candidates: string[]): ApiError {

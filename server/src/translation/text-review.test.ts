@@ -30,6 +30,9 @@ test.each([
   ["fatal commentary", "Two teas, please", "hi", "Sure! दो चाय दीजिए"],
   ["fatal added_lines", "Two teas, please", "fr", "Deux thés\n\n(Note: this is casual)"],
   ["fatal untranslated", "The shop opens at nine", "fr", "the shop opens at nine."],
+  ["fatal untranslated", "the cafe\u0301 is closed", "fr", "the café is closed"],
+  ["minor untranslated", "THE SHOP IS CLOSED", "fr", "THE SHOP IS CLOSED"],
+  ["minor untranslated", "pnr 4521", "hi", "PNR 4521"],
   ["minor untranslated", "Rahul Sharma", "fr", "Rahul Sharma"],
   [
     "major missing_sentence",
@@ -67,6 +70,7 @@ test.each([
     "fr",
     "Je suis très fatigué et je veux rentrer.",
   ],
+  ["a source with repeated letters", "thank you soooooooooooo muchhhhhhhhhhhhhh", "fr", "Merci"],
   ["an unchanged dose", "500 mg", "hi", "500 mg"],
   ["an unchanged link", "https://example.org/train/times", "fr", "https://example.org/train/times"],
 ])("accepts %s", (_, sourceText, targetLang, targetText) => {

@@ -2,6 +2,7 @@ import { ALLERGENS, nonEmptyTextSchema, textLanguageSchema, textSchema } from "@
 import { z } from "zod";
 
 import { defineReplyFormat, type ReplyFormat } from "../inference/reply-format";
+import { CRITICAL_CATEGORIES } from "../safety/term-flags";
 
 /** The BCP-47 tag for a language that cannot be identified. */
 export const UNDETERMINED = "und";
@@ -12,7 +13,7 @@ const MAX_MODEL_FLAG_COUNT = 8;
 
 const modelFlagSchema = z.object({
   kind: z.enum(["critical", "allergen"]),
-  category: z.enum(["dosage", "allergy", "danger", "urgency", ...ALLERGENS]).optional(),
+  category: z.enum([...CRITICAL_CATEGORIES, ...ALLERGENS]).optional(),
   span: textSchema,
   message: textSchema,
 });
