@@ -1,6 +1,6 @@
 import pg from "pg";
 
-import { createUnreachableError } from "../server/src/db/connection";
+import { connectClient } from "../server/src/db/connection";
 
 export const DEV_DATABASE_URL =
   process.env.DATABASE_URL || "postgres://postgres:postgres@localhost:5432/lehja";
@@ -15,8 +15,7 @@ export function getDatabaseUrl(name: string): string {
 }
 
 async function runStatement(url: string, statement: string): Promise<void> {
-  const client = new pg.Client({ connectionString: url, connectionTimeoutMillis: 10_000 });
-  await client.connect();
+  const client = await connectClient(url);
   try {
     await client.query(statement);
   } finally {
@@ -25,14 +24,10 @@ async function runStatement(url: string, statement: string): Promise<void> {
 }
 
 export async function createDatabase(name: string): Promise<void> {
-  try {
-    await runStatement(
-      getDatabaseUrl("postgres"),
-      `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
-    );
-  } catch (error) {
-    throw createUnreachableError(error);
-  }
+  await runStatement(
+    getDatabaseUrl("postgres"),
+    `create database ${pg.escapeIdentifier(name)} encoding 'UTF8' template template0`,
+  );
 }
 
 export async function dropDatabase(name: string): Promise<void> {
@@ -47,8 +42,9 @@ export async function ensureDevDatabase(): Promise<void> {
   try {
     await runStatement(DEV_DATABASE_URL, "select 1");
   } catch (error) {
-    if (!(error instanceof pg.DatabaseError) || error.code !== UNKNOWN_DATABASE_CODE) {
-      throw createUnreachableError(error);
+    const { cause } = error as Error;
+    if (!(cause instanceof pg.DatabaseError) || cause.code !== UNKNOWN_DATABASE_CODE) {
+      throw error;
     }
     await createDatabase(decodeURIComponent(new URL(DEV_DATABASE_URL).pathname.slice(1)));
   }

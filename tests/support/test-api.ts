@@ -1,6 +1,3 @@
-import { randomUUID } from "node:crypto";
-
-import { createDatabase, dropDatabase, getDatabaseUrl } from "../../dev/databaseServer";
 import { startFakeModelServer } from "../../dev/fakeModel/server";
 import { verifyFakeReceipt } from "../../dev/fakeReceiptVerifier";
 import { getFakeSettings } from "../../dev/fakeSettings";
@@ -8,6 +5,7 @@ import { buildApp } from "../../server/src/app";
 import { readConfig } from "../../server/src/config";
 import { createDependencies, type Dependencies } from "../../server/src/dependencies";
 import { createLogger } from "../../server/src/logger";
+import { createTestDatabase } from "./test-database";
 
 type Options = {
   /** Server settings. With `DATABASE_URL`, the instance shares that database instead of creating one. */
@@ -19,15 +17,11 @@ export type TestApi = Awaited<ReturnType<typeof startTestApi>>;
 
 /** Starts the real API on a loopback port, with its own database and fake model server. */
 export async function startTestApi({ settings = {}, dependencies: overrides }: Options = {}) {
-  const databaseName = `lehja_test_${randomUUID().replaceAll("-", "")}`;
-  const ownsDatabase = settings.DATABASE_URL === undefined;
-  if (ownsDatabase) {
-    await createDatabase(databaseName);
-  }
+  const ownDatabase = settings.DATABASE_URL ? undefined : await createTestDatabase();
   const model = await startFakeModelServer();
   const config = readConfig({
     ...getFakeSettings(model.baseUrl),
-    DATABASE_URL: getDatabaseUrl(databaseName),
+    DATABASE_URL: ownDatabase?.url,
     RATE_LIMIT_PER_MINUTE: "1000000",
     ...settings,
   });
@@ -56,9 +50,7 @@ export async function startTestApi({ settings = {}, dependencies: overrides }: O
     app.server.closeAllConnections();
     await closed;
     await model.close();
-    if (ownsDatabase) {
-      await dropDatabase(databaseName);
-    }
+    await ownDatabase?.drop();
   }
 
   return { url, app, dependencies, model, clock, sentCodes, logLines, close };

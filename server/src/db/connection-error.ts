@@ -1,6 +1,8 @@
+import pg from "pg";
+
 // Socket errors, and SQLSTATE classes 08 (connection), 53 (resources) and 57 (shutdown, timeout).
 const CONNECTION_ERROR_CODE =
-  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)...)$/;
+  /^(ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN|(08|53|57)...)$/;
 // pg reports a closed or timed-out connection without a code.
 const CONNECTION_ERROR_MESSAGE =
   /^(Connection terminated|timeout exceeded when trying to connect|Query read timeout|Client (has encountered a connection error|was closed))/;
@@ -12,6 +14,8 @@ export function isConnectionError(error: unknown): boolean {
   }
   const code = "code" in error ? String(error.code) : "";
   return (
+    // PostgreSQL refuses or ends the session with every error of this severity.
+    (error instanceof pg.DatabaseError && error.severity === "FATAL") ||
     CONNECTION_ERROR_CODE.test(code) ||
     CONNECTION_ERROR_MESSAGE.test(error.message) ||
     isConnectionError(error.cause)

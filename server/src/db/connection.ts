@@ -6,6 +6,7 @@ import pg from "pg";
 import type { Logger } from "pino";
 
 import { StartupError } from "../startup-error";
+import { isConnectionError } from "./connection-error";
 
 export type Database = NodePgDatabase & { $client: pg.Pool };
 export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
@@ -13,25 +14,29 @@ export type Transaction = Parameters<Parameters<Database["transaction"]>[0]>[0];
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL("../../migrations", import.meta.url));
 const CONNECTION_TIMEOUT_MS = 5000;
 const QUERY_TIMEOUT_MS = 30_000;
+const COLUMN_CASING = "snake_case";
 
-export function createUnreachableError(error: unknown): StartupError {
-  // A refused connection to `localhost` is an AggregateError, which has a code but no message.
-  const { code, message } = error as NodeJS.ErrnoException;
-  return new StartupError(
-    `Cannot connect to PostgreSQL (${message || code}). Start it, or set DATABASE_URL to a running server.`,
-  );
+/** Opens one connection outside the pool. The `cause` of its `StartupError` is the driver's error. */
+export async function connectClient(url: string): Promise<pg.Client> {
+  try {
+    const client = new pg.Client({
+      connectionString: url,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    });
+    await client.connect();
+    return client;
+  } catch (cause) {
+    // A refused connection to `localhost` is an AggregateError, which has a code but no message.
+    const { code, message } = cause as NodeJS.ErrnoException;
+    throw new StartupError(
+      `Cannot connect to PostgreSQL (${message || code}). Check that it is running, and that DATABASE_URL is correct.`,
+      { cause },
+    );
+  }
 }
 
 async function applyMigrations(url: string): Promise<void> {
-  const client = new pg.Client({
-    connectionString: url,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  try {
-    await client.connect();
-  } catch (error) {
-    throw createUnreachableError(error);
-  }
+  const client = await connectClient(url);
   try {
     // Instances that start together migrate one at a time. Ending the session releases the lock.
     await client.query("select pg_advisory_lock(hashtext('migrations'))");
@@ -39,6 +44,28 @@ async function applyMigrations(url: string): Promise<void> {
   } finally {
     await client.end();
   }
+}
+
+/**
+ * Replaces Drizzle's transaction on a pool, which never releases a client whose `begin` fails. Each
+ * dropped connection could take one client out of the pool, until none was left.
+ */
+function createTransactionRunner(pool: pg.Pool): Database["transaction"] {
+  return async (operation, options) => {
+    const client = await pool.connect();
+    try {
+      const result = await drizzle({ client, casing: COLUMN_CASING }).transaction(
+        operation,
+        options,
+      );
+      client.release();
+      return result;
+    } catch (error) {
+      // After a timeout the transaction may still be open, so that client is closed.
+      client.release(isConnectionError(error));
+      throw error;
+    }
+  };
 }
 
 /** Applies pending migrations to the database at `url`, and returns a connection pool for it. */
@@ -55,5 +82,8 @@ export async function connectDatabase(url: string, logger: Logger): Promise<Data
     logger.warn({ err: error }, "database connection lost");
   pool.on("error", logDisconnect);
   pool.on("connect", (client) => client.on("error", logDisconnect));
-  return drizzle({ client: pool, casing: "snake_case" });
+
+  const database = drizzle({ client: pool, casing: COLUMN_CASING });
+  database.transaction = createTransactionRunner(pool);
+  return database;
 }
