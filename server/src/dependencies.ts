@@ -8,12 +8,14 @@ import { loadLanguageDetector, type LanguageDetector } from "./detection/languag
 import { createLanguageModel, type LanguageModel } from "./inference/language-model";
 import { createSynthesizer, type Synthesizer } from "./inference/synthesizer";
 import { createTranscriber, type Transcriber } from "./inference/transcriber";
+import { createReservationStore, type ReservationStore } from "./quota/reservation-store";
 import { createOcrEngine, type OcrEngine } from "./scan/ocr-engine";
 
 export type Dependencies = {
   config: Config;
   logger: Logger;
   database: Database;
+  reservationStore: ReservationStore;
   mailer: Mailer;
   verifyReceipt: ReceiptVerifier;
   languageDetector: LanguageDetector;
@@ -28,10 +30,12 @@ export type Dependencies = {
 
 /** Builds the release dependencies. */
 export async function createDependencies(config: Config, logger: Logger): Promise<Dependencies> {
+  const database = await connectDatabase(config.DATABASE_URL, logger);
   return {
     config,
     logger,
-    database: await connectDatabase(config.DATABASE_URL, logger),
+    database,
+    reservationStore: createReservationStore(database),
     mailer: createSmtpMailer(config),
     verifyReceipt: rejectReceipt,
     languageDetector: await loadLanguageDetector(),

@@ -4,7 +4,8 @@ import type { FastifyRequest } from "fastify";
 
 import type { Database } from "../db/connection";
 import { ApiError } from "../http/api-error";
-import { incrementRepeatCount, type PreviousRequest } from "./usage-queries";
+import type { PreviousRequest } from "./reservation-store";
+import { incrementRepeatCount } from "./usage-queries";
 
 /** The server stores no response text, so every repeat is another uncounted model call. */
 const MAX_REPEAT_COUNT = 10;

@@ -62,6 +62,21 @@ test("of 200 concurrent requests over two instances, exactly 20 succeed", async 
   expect(responses.filter(({ body }) => body.code === "quota_exceeded")).toHaveLength(180);
 });
 
+test("concurrent translations from several devices each report that device's count", async () => {
+  const clients = Array.from({ length: 5 }, () => createTestClient(api));
+  await Promise.all(clients.map((client, index) => spendQuota(client, 5 * index)));
+
+  const responses = await Promise.all(clients.map((client) => requestTranslation(client)));
+
+  expect(responses.map(({ body }) => body.code ?? body.left)).toEqual([
+    19,
+    14,
+    9,
+    4,
+    "quota_exceeded",
+  ]);
+});
+
 test("concurrent translations each report a different remaining count", async () => {
   const client = createTestClient(api);
 

@@ -6,12 +6,7 @@ import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/api-error";
 import { getIdempotencyKey } from "../http/headers";
 import { hashRequest, recordRepeat } from "./idempotency";
-import {
-  completeUsageRecord,
-  countCompletedUsageRecords,
-  deleteUsageRecord,
-  reserveUsageRecord,
-} from "./usage-queries";
+import { countCompletedUsageRecords, deleteUsageRecord } from "./usage-queries";
 
 /** How long a reservation outlives the inference timeout. Only a crashed request's one expires. */
 const RESERVATION_MARGIN_MS = 10_000;
@@ -49,12 +44,12 @@ export async function assertQuotaRemains(
 
 /** Returns the id of a new reservation, or null if `request` repeats one that is already counted. */
 async function reserveQuota(
-  { config, database, getCurrentTime }: Dependencies,
+  { config, database, getCurrentTime, reservationStore }: Dependencies,
   request: FastifyRequest,
 ): Promise<number | null> {
   const idempotencyKey = getIdempotencyKey(request);
   const createdAt = getCurrentTime();
-  const { reservedId, previousRequest } = await reserveUsageRecord(database, request.caller, {
+  const { reservedId, previousRequest } = await reservationStore.reserveRecord(request.caller, {
     createdAt,
     expiresAt: new Date(createdAt.getTime() + config.INFERENCE_TIMEOUT_MS + RESERVATION_MARGIN_MS),
     idempotencyKey,
@@ -79,7 +74,7 @@ export async function runWithQuota<Result>(
   request: FastifyRequest,
   operation: () => Promise<{ result: Result; isCounted: boolean }>,
 ): Promise<{ result: Result; remainingCount: number | null }> {
-  const { database, getCurrentTime } = dependencies;
+  const { database, getCurrentTime, reservationStore } = dependencies;
   const { caller } = request;
   const reservedId = caller.isPro ? null : await reserveQuota(dependencies, request);
   if (reservedId === null) {
@@ -93,7 +88,7 @@ export async function runWithQuota<Result>(
     if (!isCounted || request.socket.destroyed) {
       return { result, remainingCount: await getRemainingCount(dependencies, caller) };
     }
-    const count = await completeUsageRecord(database, caller, getCurrentTime(), reservedId);
+    const count = await reservationStore.completeRecord(caller, getCurrentTime(), reservedId);
     isCompleted = true;
     return { result, remainingCount: toRemainingCount(count) };
   } finally {

@@ -20,9 +20,18 @@ const SPACE_PATTERN = /^[ \p{Cf}\p{Sc}]*$|^-$/u;
 /** "4G" is not four grams. */
 const MOBILE_NETWORK_PATTERN = /(?<![\d.,])([2-6])G\b/g;
 
+/** `String.matchAll` copies its pattern, which for one this large costs more than the search. */
+function findMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    matches.push(match);
+  }
+  return matches;
+}
+
 function matchTokens(text: string, offset: number, vocabulary: Vocabulary): TokenMatch[] {
   const matches: TokenMatch[] = [];
-  for (const match of text.matchAll(vocabulary.tokenPattern)) {
+  for (const match of findMatches(text, vocabulary.tokenPattern)) {
     const [wholeText, prefix = "", word, stem = ""] = match;
     const wordIndex = offset + match.index;
     if (prefix !== "") {
