@@ -10,14 +10,14 @@ import { DEV_DATABASE_URL, ensureDevDatabase } from "./databaseServer";
 import { fakeMailer } from "./fakeMailer";
 import { startFakeModelServer } from "./fakeModel/server";
 import { verifyFakeReceipt } from "./fakeReceiptVerifier";
-import { getFakeSettings } from "./fakeSettings";
+import { getDevSettings } from "./fakeSettings";
 import { seedTestLogins, TEST_LOGINS } from "./testLogins";
 
-function printSummary(config: Config, fakeBaseUrl: string): void {
+function printSummary(apiUrl: string, config: Config, fakeBaseUrl: string): void {
   const describeServer = (url?: string): string =>
     url === fakeBaseUrl ? "FAKE: sample answers only" : `real, at ${url}`;
   console.log(`
-Lehja API on port ${config.PORT}
+Lehja API on port ${new URL(apiUrl).port}
   Translation (LLM_BASE_URL, LLM_MODEL)     ${describeServer(config.LLM_BASE_URL)}
   Speech to text (STT_BASE_URL, STT_MODEL)  ${describeServer(config.STT_BASE_URL)}
   Server voice (TTS_BASE_URL, TTS_MODEL)    ${describeServer(config.TTS_BASE_URL)}
@@ -31,8 +31,7 @@ async function startDevServer(): Promise<void> {
   await ensureDevDatabase();
   const fakeModel = await startFakeModelServer();
   const config = readConfig({
-    ...getFakeSettings(fakeModel.baseUrl),
-    ...process.env,
+    ...getDevSettings(fakeModel.baseUrl, process.env),
     DATABASE_URL: DEV_DATABASE_URL,
   });
   const dependencies = {
@@ -49,8 +48,8 @@ async function startDevServer(): Promise<void> {
     origin: /^http:\/\/(localhost|127\.0\.0\.1):\d+$/,
     methods: ["GET", "POST", "PATCH", "DELETE"],
   });
-  await serveApp(app, dependencies);
-  printSummary(config, fakeModel.baseUrl);
+  const apiUrl = await serveApp(app, dependencies);
+  printSummary(apiUrl, config, fakeModel.baseUrl);
 }
 
 await startDevServer().catch(exitWithError);

@@ -5,19 +5,11 @@ import {
   type ZodTypeProvider,
 } from "fastify-type-provider-zod";
 
-import { registerAccountRoutes } from "./account/routes";
-import { registerCallerHook } from "./auth/caller";
-import { registerAuthRoutes } from "./auth/routes";
 import { closeDependencies, type Dependencies } from "./dependencies";
 import { ApiError } from "./http/api-error";
 import type { App } from "./http/app-type";
 import { handleError } from "./http/error-handler";
-import { registerHealthRoutes } from "./http/health-routes";
-import { registerRateLimits } from "./http/rate-limits";
-import { registerScanRoutes } from "./scan/routes";
-import { registerSpeechRoutes } from "./speech/routes";
-import { registerSyncRoutes } from "./sync/routes";
-import { registerTranslationRoutes } from "./translation/routes";
+import { registerRoutes } from "./routes";
 
 /** Routes that take audio, images or sync pages set their own limit. */
 const DEFAULT_BODY_LIMIT_BYTES = 256 * 1024;
@@ -35,6 +27,9 @@ export function buildApp(dependencies: Dependencies): App {
     bodyLimit: DEFAULT_BODY_LIMIT_BYTES,
     requestTimeout: REQUEST_TIMEOUT_MS,
     trustProxy: config.TRUST_PROXY,
+    frameworkErrors: handleError,
+    // During shutdown, a request that arrives on an open connection is still served.
+    return503OnClosing: false,
   }).withTypeProvider<ZodTypeProvider>();
 
   app.setValidatorCompiler(validatorCompiler);
@@ -53,21 +48,6 @@ export function buildApp(dependencies: Dependencies): App {
   });
   app.addHook("onClose", () => closeDependencies(dependencies));
 
-  registerHealthRoutes(app, dependencies);
-  app.register(async (deviceScope: App) => {
-    await registerRateLimits(deviceScope, config.RATE_LIMIT_PER_MINUTE);
-    // Outside the caller scope, so that an expired session token cannot block a sign-in or refresh.
-    registerAuthRoutes(deviceScope, dependencies);
-
-    deviceScope.register((callerScope: App, _options, done) => {
-      registerCallerHook(callerScope, dependencies);
-      registerAccountRoutes(callerScope, dependencies);
-      registerTranslationRoutes(callerScope, dependencies);
-      registerSpeechRoutes(callerScope, dependencies);
-      registerScanRoutes(callerScope, dependencies);
-      registerSyncRoutes(callerScope, dependencies);
-      done();
-    });
-  });
+  registerRoutes(app, dependencies);
   return app;
 }

@@ -5,6 +5,11 @@ import { StartupError } from "./startup-error";
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
+const addressRangeSchema = z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()]);
+const commaSeparatedSchema = z
+  .string()
+  .transform((list) => list.split(",").map((item) => item.trim()));
+
 const configSchema = z.object({
   DATABASE_URL: z.string(),
   AUTH_SECRET: z.string().min(16),
@@ -21,17 +26,16 @@ const configSchema = z.object({
   TTS_STANDARD_VOICE: z.string().optional(),
   TTS_PREMIUM_VOICE: z.string().optional(),
   /** The comma-separated tags of the languages that TTS_MODEL speaks. Unset means all of them. */
-  TTS_LANGUAGES: z
-    .string()
-    .transform((list) => list.split(",").map((tag) => tag.trim()))
-    .pipe(z.array(languageTagSchema))
-    .optional(),
+  TTS_LANGUAGES: commaSeparatedSchema.pipe(z.array(languageTagSchema)).optional(),
   /** The time that one API request may spend on model servers, retries included. */
   INFERENCE_TIMEOUT_MS: z.coerce.number().int().positive().default(55_000),
   HOST: z.string().default("0.0.0.0"),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
-  /** `true`, `false`, or the proxies' comma-separated addresses or CIDR ranges. */
-  TRUST_PROXY: z.union([z.stringbool(), z.string()]).default(false),
+  TRUST_PROXY: z
+    .union([z.stringbool(), commaSeparatedSchema.pipe(z.array(addressRangeSchema))], {
+      error: "expected true, false, or comma-separated IP addresses or CIDR ranges",
+    })
+    .default(false),
   RATE_LIMIT_PER_MINUTE: z.coerce.number().int().positive().default(240),
 });
 

@@ -11,6 +11,7 @@ import { assertPro, assertTextLength } from "../account/plan-limits";
 import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/api-error";
 import type { App } from "../http/app-type";
+import { acceptBinaryBodies } from "../http/binary-body";
 import { createDeadlineSignal } from "../inference/client";
 import { assertQuotaRemains } from "../quota/quota";
 import { parseRecording } from "./recording";
@@ -59,10 +60,7 @@ function registerSpeakRoute(app: App, { config, synthesizer }: Dependencies): vo
 export function registerSpeechRoutes(app: App, dependencies: Dependencies): void {
   registerSpeakRoute(app, dependencies);
   app.register((audioScope: App, _options, done) => {
-    audioScope.removeAllContentTypeParsers();
-    audioScope.addContentTypeParser(/^audio\//, { parseAs: "buffer" }, (_request, body, onParsed) =>
-      onParsed(null, body),
-    );
+    acceptBinaryBodies(audioScope, /^audio\//);
     registerTranscribeRoute(audioScope, dependencies);
     done();
   });
