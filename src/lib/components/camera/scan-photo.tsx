@@ -4,7 +4,12 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import type { CameraScan } from "@/src/lib/data/scans";
-import { getBlockRect, getContainedRect, type Size } from "@/src/lib/text/overlay-geometry";
+import {
+  getBlockRect,
+  getContainedRect,
+  trimOverlaps,
+  type Size,
+} from "@/src/lib/text/overlay-geometry";
 import { NO_ZOOM, zoomToRect } from "@/src/lib/text/zoom";
 
 import { BlockOverlay } from "./block-overlay";
