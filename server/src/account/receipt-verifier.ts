@@ -1,6 +1,6 @@
 import type { Entitlement, PurchaseRequest } from "@lehja/contract";
 
-export type VerifiedPurchase = {
+type VerifiedPurchase = {
   /** The store's id for the purchase. It is constant across renewals and restores. */
   externalRef: string;
   entitlement: Entitlement;

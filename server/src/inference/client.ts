@@ -29,7 +29,7 @@ export class ModelStatusError extends ApiError {
 
 /**
  * Returns a client for a self-hosted server that speaks the OpenAI-compatible protocol. It follows
- * no redirect, so users' text goes to `baseUrl` only. `fetch` would double a translation's CPU time.
+ * no redirect, so users' text goes to `baseUrl` only. It avoids `fetch`, which takes far more CPU time.
  */
 export function createModelClient(baseUrl: string, apiKey?: string): ModelClient {
   const { origin, pathname } = new URL(baseUrl);
