@@ -5,7 +5,7 @@ import type { TextPair } from "../safety/text-pair";
 import { reviewText } from "../translation/text-review";
 
 /** `mayStayUnchanged` is true for a block that has no words, or may be in the target language. */
-export type BlockTranslation = TextPair & { mayStayUnchanged: boolean };
+type BlockTranslation = TextPair & { mayStayUnchanged: boolean };
 
 export type ReviewedBlock = TextPair & { mismatchFlags: Flag[] };
 

@@ -85,7 +85,7 @@ export function createOcrEngine(): OcrEngine {
 
   async function close(): Promise<void> {
     if (thread) {
-      await thread.pool.destroy();
+      await thread.pool.close({ force: true });
       await rm(thread.tesseractDataDirectory, { recursive: true, force: true });
     }
   }

@@ -139,6 +139,15 @@ describe("refusals", () => {
     expect(response).toMatchObject({ status: 413, body: { code: "payload_too_large" } });
   });
 
+  test("refuses a page with more text than it can read in time", async () => {
+    const create = { width: 2400, height: 2400, channels: 3, background: "white" } as const;
+    const paragraph = await sharp(readScanFixture("leaflet.png")).trim().toBuffer();
+    const tiles = [{ input: paragraph, tile: true }];
+    const file = await sharp({ create }).composite(tiles).jpeg().toBuffer();
+
+    expect((await requestScan(client, file)).body.code).toBe("text_too_long");
+  });
+
   test("refuses a source language whose script it cannot read", async () => {
     const response = await requestScan(client, PEANUT_LABEL, { sourceLang: "el" });
 

@@ -13,7 +13,6 @@ const blockSchema = z.object({
   text: textSchema.catch(""),
   targetText: textSchema,
 });
-export type ReplyBlock = z.infer<typeof blockSchema>;
 
 const noteSchema = z.object({
   kind: z.enum(["warning", "allergen", "dish"]),
@@ -28,7 +27,7 @@ const replySchema = z.object({
   blocks: z.array(blockSchema),
   sceneNotes: z.array(noteSchema).max(MAX_NOTE_COUNT).catch([]),
 });
-export type ScanReply = z.infer<typeof replySchema>;
+type ScanReply = z.infer<typeof replySchema>;
 
 /** Returns the format of a reply with exactly `blockCount` blocks. */
 export function createScanFormat(blockCount: number, hasImage: boolean): ReplyFormat<ScanReply> {

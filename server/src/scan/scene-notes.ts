@@ -7,7 +7,7 @@ import type { ReviewedBlock } from "./block-review";
 /** `ocrText` is the block's text before any correction by the model. */
 export type FlaggableBlock = ReviewedBlock & { ocrText: string };
 
-export type BlockFlags = {
+type BlockFlags = {
   /** Every flag of the block, in its source and its translation. */
   flags: Flag[];
   /** What the block adds to the scene notes, which report each finding once. */

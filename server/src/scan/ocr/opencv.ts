@@ -16,8 +16,15 @@ declare module "@techstark/opencv-js" {
   }
 }
 
+type OpenCvModule = typeof openCvModule;
+
+/** The package types its constants, which are numbers, as `any`. */
+type OpenCv = {
+  [Name in keyof OpenCvModule]: unknown extends OpenCvModule[Name] ? number : OpenCvModule[Name];
+};
+
 /** The package exports a promise of the module, and types it as the module itself. */
-export const cv = await Promise.resolve(openCvModule);
+export const cv: OpenCv = await Promise.resolve(openCvModule);
 
 export function toMat({ width, height, pixels }: RgbImage): Mat {
   return cv.matFromArray(height, width, cv.CV_8UC3, pixels);

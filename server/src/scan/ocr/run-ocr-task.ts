@@ -14,8 +14,8 @@ import { startTesseractPool } from "./tesseract-pool";
 
 type Models = Recognizers & { detectLines: LineDetector };
 
-/** The length of all lines in line heights, which decides the time taken. It is about 12,000 letters. */
-const MAX_TOTAL_LINE_LENGTH = 5000;
+/** The length of all lines in line heights, which decides the time taken. It is about 9,000 letters. */
+const MAX_TOTAL_LINE_LENGTH = 4000;
 
 let models: Models | undefined;
 
