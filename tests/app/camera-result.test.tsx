@@ -1,9 +1,15 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import * as Clipboard from "expo-clipboard";
 
-import { createBlock, createDoseFlag, createMismatchFlag } from "@/tests/support/test-scan-blocks";
+import {
+  createAllergenFlag,
+  createBlock,
+  createDoseFlag,
+  createMismatchFlag,
+} from "@/tests/support/test-scan-blocks";
 
 import { loadPhoto, scanMenu } from "./support/camera-actions";
+import { speaker } from "./support/fake-audio";
 import { renderApp } from "./support/render-app";
 import { pressButton } from "./support/user-actions";
 
@@ -95,6 +101,20 @@ describe("the scene panel", () => {
     );
   });
 
+  test("says when an allergen is in more blocks than the one that it quotes", async () => {
+    const first = createAllergenFlag("peanuts", "Peanut");
+    const second = createAllergenFlag("peanuts", "Groundnut");
+    const blocks = [
+      createBlock("मूंगफली चाट", "Peanut chaat", [first]),
+      createBlock("मूंगफली चटनी", "Groundnut chutney", [second]),
+    ];
+    await renderApp();
+
+    await scanMenu({ blocks, sceneNotes: [first] });
+
+    expect(screen.getByText("Also found elsewhere in this photo (1 more)")).toBeOnTheScreen();
+  });
+
   test("says only that a scan can miss allergens when it finds none", async () => {
     await renderApp({ settings: { allergies: ["milk"] } });
 
@@ -154,6 +174,15 @@ describe("a block", () => {
     await pressButton(/担々麺 ¥950/);
 
     expect(screen.getByRole("heading", { name: "Scanned text" })).toBeOnTheScreen();
+  });
+
+  test("is played", async () => {
+    await renderApp();
+    await scanMenu({ blocks: [createBlock("出口", "Exit")] });
+
+    await pressButton("Play");
+
+    await waitFor(() => expect(speaker.sounds).toMatchObject([{ text: "Exit" }]));
   });
 
   test("warns when its number changed", async () => {

@@ -194,7 +194,9 @@ describe("after the document directory moves", () => {
     ...phoneImageStorage,
     // The fake camera writes to `cacheFiles`, so its file is first put into expo-file-system's mock.
     async saveImage(id, sourceUri) {
-      await new File(sourceUri).write(cacheFiles.get(sourceUri)!);
+      const file = new File(sourceUri);
+      file.create({ intermediates: true });
+      await file.write(cacheFiles.get(sourceUri)!);
       await phoneImageStorage.saveImage(id, sourceUri);
     },
   };

@@ -117,7 +117,7 @@ export const CAMERA_SCENES: Scene[] = [
       const { page, t, pressControl } = context;
       await scanDoseLabel(context);
       await pressControl("tab", t("tabs.history"));
-      await pressControl("button", /Paracetamol/);
+      await pressControl("button", /Paracetamol.+morning/s);
       await page.getByRole("button", { name: t("scan.open") }).scrollIntoViewIfNeeded();
     },
   },

@@ -21,15 +21,19 @@ export function addCameraListeners(startListening: StartListening): void {
   // Closes the shown scan when its history item is deleted.
   startListening({
     actionCreator: recordsChanged,
-    effect: async (_action, { dispatch, getState, extra }) => {
-      const { result } = getState().camera;
+    effect: async (_action, listenerApi) => {
+      const { result } = listenerApi.getState().camera;
       if (result?.translationId === undefined) {
         return;
       }
-      const ownerId = selectOwnerId(getState());
-      const stored = await findTranslation(extra.database, ownerId, result.translationId);
-      if (stored === null && getState().camera.result === result) {
-        dispatch(scanCleared());
+      const ownerId = selectOwnerId(listenerApi.getState());
+      const stored = await findTranslation(
+        listenerApi.extra.database,
+        ownerId,
+        result.translationId,
+      );
+      if (stored === null && listenerApi.getState().camera.result === result) {
+        listenerApi.dispatch(scanCleared());
       }
     },
   });

@@ -59,12 +59,7 @@ describe("arrangeSceneNotes", () => {
 
 describe("getNoteExcerpt", () => {
   function getExcerpt(span: string, block?: ScanBlock) {
-    return getNoteExcerpt({
-      flag: { ...PEANUTS, span },
-      spans: [span],
-      block,
-      isOnAllergyList: false,
-    });
+    return getNoteExcerpt({ flag: { ...PEANUTS, span }, block });
   }
 
   test("quotes a short block whole", () => {

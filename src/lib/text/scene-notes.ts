@@ -1,4 +1,10 @@
-import type { Allergen, Flag, ScanBlock, ScanResponse } from "@lehja/contract";
+import {
+  isAllergen,
+  type Allergen,
+  type Flag,
+  type ScanBlock,
+  type ScanResponse,
+} from "@lehja/contract";
 
 /** One card of the scene panel. */
 export type SceneNote = {
@@ -7,6 +13,8 @@ export type SceneNote = {
   /** Undefined if the flag stands in text that the scan left out. */
   block: ScanBlock | undefined;
   isOnAllergyList: boolean;
+  /** How many more blocks name the same allergen. Naming only `block` would imply that they do not. */
+  otherBlockCount: number;
 };
 
 const RANK_BY_KIND: Record<Flag["kind"], number> = {
@@ -36,6 +44,19 @@ function findNoteBlocks(flag: Flag, blocks: ScanBlock[]): (ScanBlock | undefined
   return isPerBlock && matches.length > 0 ? matches : [matches[0]];
 }
 
+function countOtherBlocks(
+  { category }: Flag,
+  noteBlock: ScanBlock | undefined,
+  blocks: ScanBlock[],
+): number {
+  if (!isAllergen(category)) {
+    return 0;
+  }
+  return blocks.filter(
+    (block) => block !== noteBlock && block.flags.some((flag) => flag.category === category),
+  ).length;
+}
+
 function getRank({ flag, isOnAllergyList }: SceneNote): number {
   return isOnAllergyList ? 0 : RANK_BY_KIND[flag.kind];
 }
@@ -53,7 +74,14 @@ export function arrangeSceneNotes(
     const isOnAllergyList = allergies.some((allergen) => allergen === flag.category);
     for (const block of findNoteBlocks(flag, blocks)) {
       const key = `${flag.kind} ${flag.category ?? flag.span} ${block && blocks.indexOf(block)}`;
-      const note = notesByKey.get(key) ?? { flag, spans: [], block, isOnAllergyList };
+      const otherBlockCount = countOtherBlocks(flag, block, blocks);
+      const note = notesByKey.get(key) ?? {
+        flag,
+        spans: [],
+        block,
+        isOnAllergyList,
+        otherBlockCount,
+      };
       notesByKey.set(key, { ...note, spans: [...note.spans, flag.span] });
     }
   }
@@ -61,7 +89,10 @@ export function arrangeSceneNotes(
 }
 
 /** Returns the flagged words of `note` with their context, from the translation if it has them. */
-export function getNoteExcerpt({ flag: { span }, block }: SceneNote): string {
+export function getNoteExcerpt({
+  flag: { span },
+  block,
+}: Pick<SceneNote, "flag" | "block">): string {
   const text = [block?.targetText, block?.text].find((candidate) => candidate?.includes(span));
   if (text === undefined) {
     return span;

@@ -40,7 +40,7 @@ const FittedText = memo(function FittedText({
         allowFontScaling={false}
         // The platform shrinks the text further if its font is larger than `fitText` estimates.
         adjustsFontSizeToFit
-        style={[styles.text, { fontSize: fontSize / scale }]}
+        style={[styles.text, isRotated && styles.rotatedText, { fontSize: fontSize / scale }]}
       >
         {text}
       </AppText>
@@ -115,4 +115,5 @@ const styles = StyleSheet.create({
   },
   textBox: { justifyContent: "center", pointerEvents: "none" },
   text: { maxHeight: "100%", includeFontPadding: false },
+  rotatedText: { textAlign: "center" },
 });

@@ -49,7 +49,7 @@ export function SceneNoteCard({ note, actions }: Props): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const homeLang = useAppSelector((state) => state.settings.homeLang);
-  const { flag, block } = note;
+  const { flag, block, otherBlockCount } = note;
   const { foreground, background } = TONES[FLAG_TONES[flag.kind]];
   const isDose = isDoseFlag(flag);
 
@@ -70,6 +70,9 @@ export function SceneNoteCard({ note, actions }: Props): ReactElement {
           </AppText>
         ) : (
           <AppText variant="small">{getStandardMessage(note, t)}</AppText>
+        )}
+        {otherBlockCount > 0 && (
+          <AppText variant="smallStrong">{t("scan.foundElsewhere", { otherBlockCount })}</AppText>
         )}
       </View>
       {isDose && <Icon name="magnify-plus-outline" size={22} color={foreground} />}

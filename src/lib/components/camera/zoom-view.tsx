@@ -19,7 +19,7 @@ type Props = PropsWithChildren<{
   targetZoom: Zoom;
 }>;
 
-/** Fills its parent, and lets the user pinch, drag and double-tap `children`. */
+/** Lets the user pinch, drag and double-tap `children`. */
 export function ZoomView({ bounds, targetZoom, children }: Props): ReactElement {
   const zoom = useSharedValue(NO_ZOOM);
 
