@@ -8,12 +8,21 @@ const NAME_LANGUAGES = ["en", "hi", "bn", "mr", "te", "ta"];
 /** The IANA table of time zones by country, as installed on Linux and macOS. */
 const ZONE_TABLE_PATH = "/usr/share/zoneinfo/zone.tab";
 
+/** Everyday names, by language and country, where CLDR has a formal or dated one. */
+const NAME_OVERRIDES: Record<string, Record<string, string>> = {
+  hi: { US: "अमेरिका", GR: "ग्रीस" },
+  bn: { US: "আমেরিকা" },
+  mr: { US: "अमेरिका", IL: "इस्रायल" },
+  te: { US: "అమెరికా" },
+};
+
 function getCountryNames(language: string): Record<string, string | undefined> {
   return Object.fromEntries(
     COUNTRIES.map(({ code }) => {
       // The long form is "Hong Kong SAR China". Elsewhere the short form is an abbreviation.
       const style = code === "HK" ? "short" : "long";
-      return [code, new Intl.DisplayNames(language, { type: "region", style }).of(code)];
+      const cldrName = new Intl.DisplayNames(language, { type: "region", style }).of(code);
+      return [code, NAME_OVERRIDES[language]?.[code] ?? cldrName];
     }),
   );
 }

@@ -259,6 +259,14 @@ describe("onboarding", () => {
     expect(await screen.findByRole("button", { name: "Translate to: English" })).toBeOnTheScreen();
   });
 
+  test("switches to a language as soon as it is picked", async () => {
+    await renderApp({ settings: { isOnboarded: false } });
+
+    await pickOption("हिन्दी, Hindi");
+
+    expect(await screen.findByRole("button", { name: "आगे बढ़ें" })).toBeOnTheScreen();
+  });
+
   test("shows seven of the eight modes locked", async () => {
     await renderApp({ settings: { isOnboarded: false } });
 
