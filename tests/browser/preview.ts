@@ -66,7 +66,7 @@ export async function startPreview() {
     });
     await context.route(`${DEV_API_URL}/**`, async (route) => {
       const url = route.request().url().replace(DEV_API_URL, api.url);
-      const response = await route.fetch({ url }).catch(() => null);
+      const response = await route.fetch({ url, timeout: 0 }).catch(() => null);
       // The request can outlive its page.
       await (response ? route.fulfill({ response }) : route.abort()).catch(() => undefined);
     });

@@ -14,6 +14,7 @@ import type { Services } from "@/src/lib/services/services";
 import type { LanguagePair } from "@/src/lib/store/languages";
 import type { Settings } from "@/src/lib/store/settings";
 import type { RootState } from "@/src/lib/store/types";
+import { routeContext } from "@/src/route-context";
 import { toStorageEntries } from "@/tests/support/persisted-state";
 import { createSqliteConnection } from "@/tests/support/sqlite-connection";
 import { createTestTranslation } from "@/tests/support/test-records";
@@ -21,6 +22,9 @@ import { fetchRemainingCount, spendQuota } from "@/tests/support/test-translatio
 
 import { backend } from "./backend";
 import { createFakeStorage } from "./fake-storage";
+
+// With an empty Babel cache, loading the routes inside the first test could exceed its timeout.
+routeContext.keys().forEach((routePath) => void routeContext(routePath));
 
 type Options = {
   /** Signs in to a new account on this plan. Without it the user is a guest. */
