@@ -162,8 +162,35 @@ describe("spelled numbers and scale words", () => {
     expect(findSpans("सुबह-शाम 2-2 गोली", "en", "2 tablets morning and evening", "hi")).toEqual([]);
   });
 
+  test("accepts an English article for 1", () => {
+    expect(findSpans("1 minute ruko", "en", "Wait a minute", "hi-Latn")).toEqual([]);
+  });
+
   test("reads romanised Hindi", () => {
     expect(findSpans("do goli lena", "en", "Take 3 tablets", "hi-Latn")).toEqual(["do goli"]);
+  });
+});
+
+describe("frequencies", () => {
+  test.each([
+    ["Take 7.5 mg weekly", "hi", "हर हफ़्ते 7.5 mg लें"],
+    ["Take 2 a day", "hi", "दिन में दो गोलियाँ लें"],
+    ["Take 1 tablet daily", "ar", "تناول قرصًا يوميًا"],
+    ["Dolo 650 TDS", "hi", "डोलो 650 दिन में 3 बार"],
+    ["TDS is deducted this time", "hi", "इस बार टीडीएस कटेगा"],
+    ["Good day, what time is it?", "fr", "Bonjour, quelle heure est-il ?"],
+  ])("accepts %s in %s as %s", (sourceText, targetLang, targetText) => {
+    expect(findSpans(sourceText, targetLang, targetText)).toEqual([]);
+  });
+
+  test.each([
+    ["Take 7.5 mg weekly", "hi", "रोज़ 7.5 mg लें", "weekly"],
+    ["Take it once a week", "ja", "1日1回飲んでください", "a week"],
+    ["At most 1200 mg per day", "de", "Höchstens 1200 mg pro Stunde", "per day"],
+    ["Twice a day for 5 days", "hi", "5 दिन तक हफ़्ते में दो बार", "a day"],
+    ["Dolo 650 TDS", "hi", "डोलो 650 दिन में दो बार", "TDS"],
+  ])("flags %s in %s as %s", (sourceText, targetLang, targetText, span) => {
+    expect(findSpans(sourceText, targetLang, targetText)).toEqual([span]);
   });
 });
 
@@ -187,6 +214,8 @@ describe("times and dates", () => {
   test.each([
     ["Come at 8 am", "de", "Kommen Sie um 20 Uhr", "8 am"],
     ["Come at 8:30", "hi", "8:50 पर आइए", "8:30"],
+    ["Come at 9:00", "hi", "9: बजे आइए", "9:00"],
+    ["Come on 12 March", "hi", "12 अप्रैल को आइए", "March"],
     ["Take it every 8 hours", "hi", "इसे 8 बजे लें", "8 hours"],
     ["Come on 12 March", "ja", "4月12日に来てください", "March"],
   ])("flags %s in %s as %s", (sourceText, targetLang, targetText, span) => {

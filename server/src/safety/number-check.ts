@@ -1,18 +1,22 @@
 import type { Flag } from "@lehja/contract";
 
+import { findChangedPeriods } from "./numbers/periods";
 import { readQuantities, type Quantity } from "./numbers/quantities";
 import { areUnitsIn, DOSE_FORMS, DOSE_UNITS, type Unit } from "./numbers/terms";
-import { readTokens } from "./numbers/tokens";
+import { readTokens, type Token } from "./numbers/tokens";
 import { findUnmatchedQuantities } from "./numbers/unmatched-quantities";
 import { getVocabulary } from "./numbers/vocabulary";
 import type { TextPair } from "./text-pair";
 
 /** The numbers of the source or of the translation. */
 type TextNumbers = {
+  text: string;
+  tokens: Token[];
   quantities: Quantity[];
   /** Every unit in the text, with or without a number. */
   units: Set<Unit>;
   hasNumberWords: boolean;
+  hasImplicitOne: boolean;
 };
 
 function readNumbers(pair: TextPair, side: "source" | "target"): TextNumbers {
@@ -23,9 +27,12 @@ function readNumbers(pair: TextPair, side: "source" | "target"): TextNumbers {
   const tokens = readTokens(text, vocabulary);
   const isScaleOptional = !otherVocabulary.hasNumberWords;
   return {
+    text,
+    tokens,
     quantities: readQuantities(text, tokens, { vocabulary, isSource, isScaleOptional }),
     units: new Set(tokens.flatMap(({ kind, units }) => (kind === "unit" ? units : []))),
     hasNumberWords: vocabulary.hasNumberWords,
+    hasImplicitOne: vocabulary.hasImplicitOne,
   };
 }
 
@@ -45,7 +52,7 @@ function lacksDoseUnit({ units }: Quantity, otherText: TextNumbers): boolean {
 /** Returns what `quantity` counts. Two unmatched numbers that count the same thing conflict. */
 function listCountedUnits(quantity: Quantity): (Unit | "none")[] {
   if (quantity.form === "implied") {
-    return [];
+    return isArticle(quantity) ? [] : quantity.units;
   }
   if (quantity.units.length > 0) {
     return quantity.units;
@@ -59,16 +66,19 @@ function isPrescriptionUnit(unit: Unit): boolean {
 
 /** Outside a prescription, a spelled number can vanish in a good translation: "the two of us". */
 function isRequired(quantity: Quantity, target: TextNumbers): boolean {
+  const isUnitKept = quantity.units.some((unit) => target.units.has(unit));
   switch (quantity.form) {
     case "digits":
-      return true;
+      return !(target.hasImplicitOne && isUnitKept && isArticle(quantity));
     case "words":
       return (
-        target.hasNumberWords && quantity.units.some(isPrescriptionUnit) && !isArticle(quantity)
+        target.hasNumberWords &&
+        (isUnitKept || quantity.units.some(isPrescriptionUnit)) &&
+        !isArticle(quantity)
       );
     case "implied":
       // A month's name is a number only where the translation numbers its months: "3月".
-      return quantity.units.some((unit) => target.units.has(unit));
+      return isUnitKept && quantity.units.includes("monthOfYear");
   }
 }
 
@@ -100,13 +110,27 @@ function findInvented(source: TextNumbers, target: TextNumbers, added: Set<Quant
       return lacksDoseUnit(quantity, source);
     }
     const { form, span } = quantity;
-    // A plain zero may translate "no" or "none".
-    return isDose(quantity) || (form === "digits" && span !== "0" && !isArticle(quantity));
+    // A plain zero may translate "none", or be the minutes of "8 h 00".
+    return isDose(quantity) || (form === "digits" && Number(span) !== 0 && !isArticle(quantity));
   });
 }
 
-function createFlags(quantities: Quantity[], describeSpan: (span: string) => string): Flag[] {
-  return [...new Set(quantities.map(({ span }) => span))].map((span) => ({
+/** Returns the source's times that the translation cuts off after the colon: "8:" for "8:00". */
+function findTruncatedTimes(source: TextNumbers, target: TextNumbers): Token[] {
+  const targetTexts = new Set(target.tokens.map(({ text }) => text));
+  const textsBeforeColon = new Set(
+    target.tokens.filter(({ endIndex }) => target.text[endIndex] === ":").map(({ text }) => text),
+  );
+  return source.tokens.filter(
+    ({ text }) =>
+      text.endsWith(":00") &&
+      !targetTexts.has(text) &&
+      textsBeforeColon.has(text.replace(":00", "")),
+  );
+}
+
+function createFlags(spans: string[], describeSpan: (span: string) => string): Flag[] {
+  return [...new Set(spans)].map((span) => ({
     kind: "critical",
     category: "number_mismatch",
     span,
@@ -115,21 +139,33 @@ function createFlags(quantities: Quantity[], describeSpan: (span: string) => str
 }
 
 /**
- * Returns a flag for each number or dose unit of the source that the translation changed or dropped.
+ * Returns a flag for each changed or dropped number or dose unit of the source, and each changed period.
  * If there is none, it returns one for each that the translation invented, with the translation's span.
  */
 export function findNumberMismatches(pair: TextPair): Flag[] {
   const source = readNumbers(pair, "source");
   const target = readNumbers(pair, "target");
+  if (source.tokens.length === 0 && target.tokens.length === 0) {
+    return [];
+  }
   const { missing, added } = findUnmatchedQuantities(source.quantities, target.quantities);
 
-  const changed = findChanged(source, target, missing, added);
-  if (changed.length > 0) {
-    return createFlags(changed, (span) => `"${span}" is missing or different in the translation.`);
+  const changedTokens = [
+    ...findChangedPeriods(source.tokens, target.tokens),
+    ...findTruncatedTimes(source, target),
+  ];
+  const changedSpans = [
+    ...findChanged(source, target, missing, added).map(({ span }) => span),
+    ...changedTokens.map(({ startIndex, endIndex }) => source.text.slice(startIndex, endIndex)),
+  ];
+  if (changedSpans.length > 0) {
+    return createFlags(
+      changedSpans,
+      (span) => `"${span}" is missing or different in the translation.`,
+    );
   }
-  const invented = findInvented(source, target, added);
   return createFlags(
-    invented,
+    findInvented(source, target, added).map(({ span }) => span),
     (span) => `The translation says "${span}", but the original does not.`,
   );
 }

@@ -75,7 +75,7 @@ function toMismatchProblem({ category, span }: Flag): Problem {
     ? {
         code: "number_mismatch",
         severity: "major",
-        correction: `The translation did not match the source at "${span}". Keep every number and unit exactly.`,
+        correction: `The translation did not match the source at "${span}". Keep every number, unit and frequency exactly.`,
       }
     : {
         code: "term_missing",

@@ -42,7 +42,7 @@ function listMonthTerms(lang: string, month: "long" | "short"): Term[] {
     const parts = format.formatToParts(new Date(2000, index, 15));
     const name = parts.find(({ type }) => type === "month")?.value ?? "";
     const text = name.replace(/\.$/, "");
-    return { text, kind: "amount", value: index + 1, units: ["monthOfYear"] };
+    return { text, kind: "optionalAmount", value: index + 1, units: ["monthOfYear"] };
   });
   return terms.filter(({ text }) => /^\D+$/.test(text));
 }

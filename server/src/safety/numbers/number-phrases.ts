@@ -15,6 +15,11 @@ export type NumberPhrase = {
   units: Unit[];
 };
 
+/** The kinds of token that have a value of their own, and join no other token. */
+const STANDALONE_KINDS: Token["kind"][] = ["amount", "optionalAmount"];
+/** The kinds of token that end a phrase, and cannot start one. */
+const SUFFIX_KINDS: Token["kind"][] = ["unit", "optionalScale"];
+
 export function getSum(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
 }
@@ -43,7 +48,7 @@ function applyFraction({ addends, lastToken }: NumberPhrase, token: Token): numb
 }
 
 function applyNumber(phrase: NumberPhrase, token: Token, grammar: Grammar): number[] | null {
-  const { addends, lastToken } = phrase;
+  const { addends, firstToken, lastToken } = phrase;
   const { value } = token;
   if (token.kind === "numeral" && token.link === "connector") {
     return null;
@@ -55,7 +60,9 @@ function applyNumber(phrase: NumberPhrase, token: Token, grammar: Grammar): numb
     return applyFraction(phrase, token);
   }
   if (lastToken.kind === "scale") {
-    return value < lastToken.value ? [...addends, value] : null;
+    // "5 lakh two years ago" has two numbers.
+    const isWordAfterDigits = firstToken.kind === "numeral" && token.kind === "number";
+    return value < lastToken.value && !isWordAfterDigits ? [...addends, value] : null;
   }
   const areWords = lastToken.kind === "number" && token.kind === "number";
   const isDescending = lastToken.value % 10 === 0 && value < lastToken.value;
@@ -65,16 +72,22 @@ function applyNumber(phrase: NumberPhrase, token: Token, grammar: Grammar): numb
 
 /** Returns `phrase` with `token` appended, or null if `token` is no part of it. */
 function extendPhrase(phrase: NumberPhrase, token: Token, grammar: Grammar): NumberPhrase | null {
+  const lastKind = phrase.lastToken.kind;
   if (
     token.link === "other" ||
-    ["amount", "optionalScale", "unit"].includes(phrase.lastToken.kind)
+    STANDALONE_KINDS.includes(lastKind) ||
+    SUFFIX_KINDS.includes(lastKind)
   ) {
     return null;
   }
-  if (token.kind === "unit" || token.kind === "optionalScale") {
+  if (SUFFIX_KINDS.includes(token.kind)) {
     return { ...phrase, lastToken: token, units: token.units };
   }
-  if (token.kind === "amount" || token.kind === "offset" || Number.isNaN(phrase.lastToken.value)) {
+  if (
+    STANDALONE_KINDS.includes(token.kind) ||
+    token.kind === "offset" ||
+    Number.isNaN(phrase.lastToken.value)
+  ) {
     return null;
   }
   const isScale = token.kind === "scale";
@@ -100,6 +113,9 @@ function startPhrase(token: Token): NumberPhrase {
 export function groupNumberPhrases(tokens: Token[], grammar: Grammar): NumberPhrase[] {
   const phrases: NumberPhrase[] = [];
   for (const [index, token] of tokens.entries()) {
+    if (token.kind === "period") {
+      continue;
+    }
     const phrase = phrases.at(-1);
     const nextToken = tokens[index + 1];
     // A repeated scale word starts a new number: "2 lakh-3 lakh".
@@ -112,7 +128,7 @@ export function groupNumberPhrases(tokens: Token[], grammar: Grammar): NumberPhr
     const extendedPhrase = canExtend ? extendPhrase(phrase, token, grammar) : null;
     if (extendedPhrase) {
       phrases[phrases.length - 1] = extendedPhrase;
-    } else if (token.kind !== "unit" && token.kind !== "optionalScale") {
+    } else if (!SUFFIX_KINDS.includes(token.kind)) {
       phrases.push(startPhrase(token));
     }
   }

@@ -25,6 +25,7 @@ test.each([
   ["hi-Latn", "paanch sau", 500],
   ["mr", "साडेतीनशे", 350],
   ["bn", "পাঁচশো", 500],
+  ["bn", "সো\u09dfা দুই", 2.25],
   ["ta", "இருபத்தெட்டு", 28],
   ["kn", "ನಲವತ್ತೈದು", 45],
   ["de", "zweihundertfünfundzwanzig", 225],
@@ -40,6 +41,7 @@ test.each([
 
 test.each([
   ["en", "two 500 mg tablets", [2, 500]],
+  ["en", "5 lakh two years ago", [500_000, 2]],
   ["en", "2 lakh-3 lakh", [200_000, 300_000]],
   ["en", "between two and a hundred", [2, 100]],
   ["en", "in 2019 half of them", [2019, 0.5]],

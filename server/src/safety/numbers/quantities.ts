@@ -1,6 +1,6 @@
 import { getSum, groupNumberPhrases, type NumberPhrase } from "./number-phrases";
 import { parseNumeral, type Numeral, type Value } from "./numerals";
-import { areUnitsIn, type Unit } from "./terms";
+import type { Unit } from "./terms";
 import type { Token } from "./tokens";
 import type { Vocabulary } from "./vocabulary";
 
@@ -37,8 +37,10 @@ function getForm(phrase: NumberPhrase, nextPhrase?: NumberPhrase): Quantity["for
   if (firstToken.kind === "numeral") {
     return isDoubled(phrase, nextPhrase) ? "implied" : "digits";
   }
-  const hasUnit = units.length > 0 && !areUnitsIn(units, ["monthOfYear"]);
-  return firstToken.kind === "number" || isComposed || hasUnit ? "words" : "implied";
+  if (firstToken.kind === "optionalAmount") {
+    return "implied";
+  }
+  return firstToken.kind === "number" || isComposed || units.length > 0 ? "words" : "implied";
 }
 
 /** "13:10" and "13:10 hours" can be a time of day or a duration. */

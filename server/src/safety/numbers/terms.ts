@@ -8,12 +8,21 @@ const TIME_UNITS = ["times", "minute", "hour", "day", "week", "month", "year", "
 export const UNITS = [...MEASUREMENT_UNITS, ...DOSE_FORMS, ...TIME_UNITS, "monthOfYear"] as const;
 export type Unit = (typeof UNITS)[number];
 
-/** A word or phrase and its meaning. docs/accuracy.md has an example of each kind. */
+/** A word or phrase and its meaning. docs/safety.md has an example of each kind. */
 export type Term = {
   text: string;
   kind:
-    "number" | "scale" | "optionalScale" | "offset" | "amount" | "unit" | "connector" | "exception";
-  /** NaN for a unit, a connector and an exception. */
+    | "number"
+    | "scale"
+    | "optionalScale"
+    | "offset"
+    | "amount"
+    | "optionalAmount"
+    | "unit"
+    | "period"
+    | "connector"
+    | "exception";
+  /** NaN for a unit, a period, a connector and an exception. */
   value: number;
   /** Every unit that the term can mean: French "heures" is a duration or a time of day. */
   units: Unit[];

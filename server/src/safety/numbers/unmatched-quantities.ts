@@ -42,7 +42,8 @@ export function findUnmatchedQuantities(
 ): { missing: Set<Quantity>; added: Set<Quantity> } {
   const source = createQuantityPool(sourceQuantities);
   const target = createQuantityPool(targetQuantities);
-  matchWholes(source, target, "same", ({ units }) => units.length > 0);
+  matchWholes(source, target, "same", ({ form, units }) => form === "digits" && units.length > 0);
+  matchWholes(source, target, "same", ({ form, units }) => form !== "digits" && units.length > 0);
   matchWholes(source, target, "any", ({ form }) => form === "digits");
   matchWholes(target, source, "any", ({ form }) => form === "digits");
   matchParts(source, target);

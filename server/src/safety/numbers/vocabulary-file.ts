@@ -16,6 +16,8 @@ const grammarSchema = z.strictObject({
   spacing: z.enum(["words", "compounds", "none"]).default("words"),
   /** As in "fünfundzwanzig". */
   hasOnesBeforeTens: z.boolean().default(false),
+  /** Arabic writes "1 tablet" as "tablet". */
+  hasImplicitOne: z.boolean().default(false),
   /** Persian writes 2.5 as 2/5. */
   hasDecimalSlash: z.boolean().default(false),
   /** The years by which the usual calendar is ahead of the Gregorian one. */
@@ -23,7 +25,7 @@ const grammarSchema = z.strictObject({
 });
 export type Grammar = z.infer<typeof grammarSchema>;
 
-/** The format is described in docs/accuracy.md. */
+/** The format is described in docs/safety.md. */
 const vocabularyFileSchema = z.strictObject({
   grammar: grammarSchema.prefault({}),
   numbers: tableSchema,
@@ -31,7 +33,9 @@ const vocabularyFileSchema = z.strictObject({
   optionalScales: tableSchema,
   offsets: tableSchema,
   amounts: tableSchema,
+  optionalAmounts: tableSchema,
   units: tableSchema,
+  periods: tableSchema,
   connectors: spellingsSchema.default([]),
   exceptions: spellingsSchema.default([]),
 });
@@ -69,7 +73,9 @@ export function readVocabularyFile(name: string): Grammar & { terms: Term[] } {
       ...listTerms("optionalScale", file.optionalScales),
       ...listTerms("offset", file.offsets),
       ...listTerms("amount", file.amounts),
+      ...listTerms("optionalAmount", file.optionalAmounts),
       ...listTerms("unit", file.units),
+      ...listTerms("period", file.periods),
       ...listTerms("connector", { "": file.connectors }),
     ],
   };

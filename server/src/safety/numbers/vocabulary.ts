@@ -21,13 +21,9 @@ const MAX_PREFIX_TERM_COUNT = 8;
 const NUKTA_PATTERN = /\u093c|\u09bc|\u0a3c|\u0b3c/g;
 
 function listSpellings(text: string): string[] {
-  const decomposedText = text.normalize("NFD");
-  const variants = [
-    text.normalize("NFC"),
-    decomposedText,
-    decomposedText.replace(NUKTA_PATTERN, ""),
-  ];
-  return variants.map(foldText);
+  return [text.normalize("NFC"), text.normalize("NFD")]
+    .flatMap((spelling) => [spelling, spelling.replace(NUKTA_PATTERN, "")])
+    .map(foldText);
 }
 
 /** A spelling keeps its first meaning, except that it can stand for several units. */
