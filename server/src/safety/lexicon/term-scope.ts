@@ -31,7 +31,7 @@ function sharesScript(lang: string, otherLang: string): boolean {
 }
 
 /** Returns the languages whose whole lexicon applies to a text in `lang`. */
-function getLexiconLanguages(lang: string): Set<string> {
+function selectLexiconLanguages(lang: string): Set<string> {
   const secondLexicon = getLanguage(lang).isIndian ? "hi-Latn" : SECOND_LEXICONS[getBaseTag(lang)];
   // Words in another script cannot be mistaken for the text's own. A language without a lexicon
   // also borrows those of its script, as Maithili does Hindi's.
@@ -39,6 +39,14 @@ function getLexiconLanguages(lang: string): Set<string> {
     (tag) => getScript(tag) !== "Latn" && !(hasLexicon(lang) && sharesScript(lang, tag)),
   );
   return new Set([lang, "en", secondLexicon ?? lang, ...nonLatinLexicons]);
+}
+
+const lexiconLanguagesCache = new Map<string, Set<string>>();
+
+function getLexiconLanguages(lang: string): Set<string> {
+  const languages = lexiconLanguagesCache.get(lang) ?? selectLexiconLanguages(lang);
+  lexiconLanguagesCache.set(lang, languages);
+  return languages;
 }
 
 function isDistinctive({ start, end }: Occurrence): boolean {
