@@ -51,6 +51,29 @@ test("flags a lost allergen that another sentence names", () => {
   expect(findMissingSpans({ sourceText, targetText })).toEqual(["prawns"]);
 });
 
+test.each([
+  ["hi", "मुझे मूँगफली से एलर्जी नहीं है"],
+  ["ta", "எனக்கு வேர்க்கடலை ஒவ்வாமை இல்லை"],
+  ["de", "Ich habe keine Erdnussallergie"],
+  ["ja", "ピーナッツアレルギーはありません。"],
+  ["th", "ฉันไม่แพ้ถั่วลิสง"],
+])("flags an allergy that the translation into %s denies", (targetLang, targetText) => {
+  expect(findMissingSpans({ targetText, targetLang })).toEqual(["allergic"]);
+});
+
+test.each(["I am not allergic", "dont have allergies", "No asthma, diabetes or allergies"])(
+  "accepts a denial as the translation of %s",
+  (sourceText) => {
+    expect(findMissingSpans({ sourceText, targetText: "मुझे एलर्जी नहीं है" })).toEqual([]);
+  },
+);
+
+test("accepts a question that is translated in the negative", () => {
+  const sourceText = "you have allergies";
+
+  expect(findMissingSpans({ sourceText, targetText: "आपको एलर्जी नहीं है?" })).toEqual([]);
+});
+
 test("checks a romanised source", () => {
   const source = { sourceText: "mujhe doodh se allergy hai", sourceLang: "hi-Latn" };
 
@@ -89,6 +112,12 @@ test("accepts either meaning of a word for several allergens", () => {
   const target = { targetText: "Je suis allergique aux crustacés", targetLang: "fr" };
 
   expect(findMissingSpans({ sourceText: "I am allergic to shellfish", ...target })).toEqual([]);
+});
+
+test("does not require fish for the Bengali word for prawn", () => {
+  const source = { sourceText: "আমার চিংড়ি মাছে অ্যালার্জি", sourceLang: "bn" };
+
+  expect(findMissingSpans({ ...source, targetText: "मुझे झींगे से एलर्जी है" })).toEqual([]);
 });
 
 test("does not require a dish that only implies an allergen", () => {

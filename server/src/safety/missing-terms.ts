@@ -1,9 +1,10 @@
 import { ALLERGENS, getBaseTag, hasLexicon, type Flag, type Mode } from "@lehja/contract";
 
+import { hasAllergyDenial, isAffirmative } from "./allergy-denial";
 import { findTerms, type TermMatch } from "./lexicon/find-terms";
 import { MEDICAL_ALLERGENS, getBaseCategory } from "./lexicon/lexicon-file";
 import { dropDuplicateFlags } from "./merge-flags";
-import { getSentenceIndexes } from "./sentences";
+import { getSentenceIndexes, splitSentences } from "./sentences";
 import { getFlaggedCategories } from "./term-flags";
 import type { TextPair } from "./text-pair";
 
@@ -14,8 +15,8 @@ function isAllergyWord(match: TermMatch): boolean {
 }
 
 /** Returns the words that state an allergy in `text`, and the allergens that they refer to. */
-function findAllergyStatement(text: string, lang: string): TermMatch[] {
-  const matches = findTerms(text, lang).filter(
+function findAllergyStatement(text: string, allMatches: TermMatch[]): TermMatch[] {
+  const matches = allMatches.filter(
     (match) => !match.isRelated && STATEMENT_CATEGORIES.has(match.category),
   );
   if (!matches.some(isAllergyWord)) {
@@ -31,6 +32,18 @@ function findAllergyStatement(text: string, lang: string): TermMatch[] {
   );
   // "Does this have peanuts? I am allergic." names its allergen in another sentence.
   return sameSentenceMatches.every(isAllergyWord) ? matches : sameSentenceMatches;
+}
+
+/** Returns true if the translation says "not allergic", and the source affirms all its allergies. */
+function isAllergyReversed(pair: TextPair, sourceMatches: TermMatch[]): boolean {
+  if (!hasAllergyDenial(pair.targetText, pair.targetLang)) {
+    return false;
+  }
+  const sentences = splitSentences(pair.sourceText);
+  const offsets = sourceMatches.filter(isAllergyWord).map((match) => match.start);
+  return getSentenceIndexes(pair.sourceText, offsets).every((index) =>
+    isAffirmative(sentences[index] ?? "", pair.sourceLang),
+  );
 }
 
 /** Returns the terms of `statement` that have no equivalent among `targetCategories`. */
@@ -53,13 +66,17 @@ export function findMissingTerms(pair: TextPair, mode: Mode): Flag[] {
   if (!hasLexicons || !getFlaggedCategories(mode).includes("allergy")) {
     return [];
   }
-  const statement = findAllergyStatement(pair.sourceText, pair.sourceLang);
+  const sourceMatches = findTerms(pair.sourceText, pair.sourceLang);
+  const statement = findAllergyStatement(pair.sourceText, sourceMatches);
   if (statement.length === 0) {
     return [];
   }
   const targetCategories = new Set(
     findTerms(pair.targetText, pair.targetLang).map((match) => getBaseCategory(match.category)),
   );
+  if (isAllergyReversed(pair, sourceMatches)) {
+    targetCategories.delete("allergy");
+  }
   const flags = findUntranslatedTerms(statement, targetCategories).map<Flag>(({ span }) => ({
     kind: "critical",
     category: "term_missing",

@@ -1,5 +1,6 @@
 import { getScript, type Script } from "@lehja/contract";
 
+import { hasQuestionMark, splitSentences } from "../safety/sentences";
 import type { TextPair } from "../safety/text-pair";
 import { getTextSize } from "./text-size";
 
@@ -12,10 +13,8 @@ const MIN_MERGED_SIZE_RATIO = 0.7;
 /** A shorter fragment is an abbreviation or an interjection. */
 const MIN_SENTENCE_SIZE = 8;
 
-const SENTENCE_END = /\p{Sentence_Terminal}\s|[。！？\n]/u;
 /** Letters repeated for emphasis ("sooooo", "hahaha"), which a translation need not repeat. */
 const REPEATED_LETTERS = /(\p{L}{1,2}?)\1{2,}/gu;
-const QUESTION_MARK = /[?？؟]/;
 /** Scripts that mark a question with a particle, or with a sign of their own. */
 // prettier-ignore
 const SCRIPTS_WITHOUT_QUESTION_MARK: readonly Script[] = [
@@ -28,7 +27,7 @@ export function countLines(text: string): number {
 }
 
 function countSentences(text: string): number {
-  return text.split(SENTENCE_END).filter((part) => getTextSize(part) >= MIN_SENTENCE_SIZE).length;
+  return splitSentences(text).filter((part) => getTextSize(part) >= MIN_SENTENCE_SIZE).length;
 }
 
 /** Returns true if the translation is too short or too long to say what the source says. */
@@ -52,8 +51,8 @@ export function hasMissingSentence({ sourceText, targetText }: TextPair): boolea
 
 export function hasMissingQuestion({ sourceText, targetText, targetLang }: TextPair): boolean {
   return (
-    QUESTION_MARK.test(sourceText) &&
-    !QUESTION_MARK.test(targetText) &&
+    hasQuestionMark(sourceText) &&
+    !hasQuestionMark(targetText) &&
     !SCRIPTS_WITHOUT_QUESTION_MARK.includes(getScript(targetLang))
   );
 }
