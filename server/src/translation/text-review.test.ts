@@ -56,6 +56,7 @@ test.each([
   ],
   ["a time after a language's name", "Hindi class is at 10.30", "hi", "हिन्दी की क्लास 10:30 बजे है"],
   ["a code fence that the source has", "Type ``` here", "fr", "Tapez ``` ici"],
+  ["a long Japanese courtesy", "Bill", "ja", "恐れ入りますが、お会計をお願いいたします。"],
   ["a polite expansion", "Bill", "fr", "L’addition, s’il vous plaît."],
   [
     "a compact script",

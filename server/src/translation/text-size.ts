@@ -1,6 +1,7 @@
 const LETTERS = /[\p{L}\p{M}\p{N}]+/gu;
 const HAN_CHARACTERS = /\p{sc=Han}+/gu;
-const SYLLABLE_CHARACTERS = /[\p{sc=Hiragana}\p{sc=Katakana}\p{sc=Hangul}\p{sc=Ethiopic}]+/gu;
+/** Hiragana is left out: it mostly spells endings and politeness, which other languages lack. */
+const SYLLABLE_CHARACTERS = /[\p{sc=Katakana}\p{sc=Hangul}\p{sc=Ethiopic}]+/gu;
 
 function countMatchedCharacters(text: string, pattern: RegExp): number {
   return text.length - text.replace(pattern, "").length;
