@@ -76,6 +76,10 @@ test.each([
   expect(detectTag(text, homeLang)).toBe(expected);
 });
 
+test("is unsure of a sentence that is both Danish and Norwegian", () => {
+  expect(detectTag("Jeg har en hund")).toBe("unsure");
+});
+
 test("does not let the home language override the text", () => {
   expect(detectTag("मुझे बुखार है", "mai")).toBe("hi");
 });

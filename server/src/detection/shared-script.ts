@@ -22,6 +22,9 @@ const ASCII_OR_DEVANAGARI_PATTERN = /^[a-z'\p{sc=Deva}]+$/u;
 /** Languages that the classifiers lack, or mostly take for a larger one in the same script. */
 const POORLY_CLASSIFIED_TAGS = ["bho", "brx", "doi", "dz", "kok", "ks", "mai", "sa", "ti"];
 
+/** Both classifiers often report the key for a text in the value's language. */
+const CONFUSED_TAGS: Record<string, string> = { da: "nb", id: "ms" };
+
 type Sample = { words: string[]; script: Script; homeLang: string };
 
 function isDetectable(tag: string, script: Script): boolean {
@@ -62,9 +65,9 @@ function isDoubtful(
     // fastText falls back on English for names and for languages that it lacks.
     return wordCount <= Math.max(1, words.length / 3);
   }
-  if (tag === "id") {
-    // Both classifiers take most Malay for Indonesian.
-    return wordCount === (wordCounts.get("ms") ?? 0);
+  const confusedTag = CONFUSED_TAGS[tag];
+  if (confusedTag) {
+    return wordCount === (wordCounts.get(confusedTag) ?? 0);
   }
   // Romanised Tamil passes for Finnish, and Bodo for Hindi, without any of their common words.
   return wordCount === 0 && words.every((word) => ASCII_OR_DEVANAGARI_PATTERN.test(word));
