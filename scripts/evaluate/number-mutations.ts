@@ -4,10 +4,6 @@ const NUMBER_PATTERN = /\p{Nd}+(?:[.,٫٬]\p{Nd}+)*/gu;
 /** Three digits after the separator may be a group of thousands, which has no decimal point. */
 const DECIMAL_PATTERN = /^(\p{Nd}+)([.,٫])(?!\p{Nd}{3}$)(\p{Nd})(\p{Nd}*)$/u;
 
-export function countNumbers(text: string): number {
-  return text.match(NUMBER_PATTERN)?.length ?? 0;
-}
-
 /** Returns one copy of `text` for each replacement of each of its numbers. */
 function mutateNumbers(
   text: string,

@@ -1,6 +1,6 @@
 import { findNumberMismatches } from "../../server/src/safety/number-check";
 import type { TextPair } from "../../server/src/safety/text-pair";
-import { changeDigits, countNumbers, dropNumbers, moveDecimalPoints } from "./number-mutations";
+import { changeDigits, dropNumbers, moveDecimalPoints } from "./number-mutations";
 import { measureShare, type Figure } from "./report";
 import { readTextPairs } from "./text-pairs";
 
@@ -23,13 +23,6 @@ export async function evaluateNumbers(dataDirectory: string): Promise<Figure[]> 
   const changed = checkMutations(passingPairs, changeDigits);
   const moved = checkMutations(passingPairs, moveDecimalPoints);
   const dropped = checkMutations(passingPairs, dropNumbers);
-  // Where a translator added or repeated a numeral, dropping it can leave a correct translation.
-  const alignedPairs = passingPairs.filter(
-    ({ sourceText, targetText }) => countNumbers(sourceText) === countNumbers(targetText),
-  );
-  const aligned = [changeDigits, moveDecimalPoints, dropNumbers].flatMap((mutateText) =>
-    checkMutations(alignedPairs, mutateText),
-  );
   return [
     measureShare("False-positive rate, medical", medicalPairs, isFlagged),
     measureShare("False-positive rate, news", newsPairs, isFlagged),
@@ -37,6 +30,5 @@ export async function evaluateNumbers(dataDirectory: string): Promise<Figure[]> 
     measureShare("Recall, digit changed", changed, Boolean),
     measureShare("Recall, decimal point moved", moved, Boolean),
     measureShare("Recall, number dropped", dropped, Boolean),
-    measureShare("Recall, all mutations, equal numeral counts", aligned, Boolean),
   ];
 }
