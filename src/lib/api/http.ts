@@ -60,16 +60,20 @@ export async function sendRequest<Result>(
 ): Promise<Result> {
   const { method, path, json, upload, timeoutMs, signals = [] } = request;
   const contentType = json === undefined ? upload?.contentType : "application/json";
-  const timeoutController = new AbortController();
-  const timer = setTimeout(() => timeoutController.abort(), timeoutMs);
+  const controller = new AbortController();
+  const abortRequest = (): void => controller.abort();
+  const timer = setTimeout(abortRequest, timeoutMs);
+  // React Native's AbortSignal.any would leave a listener on the session's signal for each request.
+  signals.forEach((signal) => signal.addEventListener("abort", abortRequest));
 
   let result: { status: number; body: BinaryBody } | null;
   try {
+    signals.forEach((signal) => signal.throwIfAborted());
     const response = await fetch(apiUrl.replace(/\/$/, "") + path + formatQuery(request.query), {
       method,
       headers: { ...request.headers, ...(contentType && { "Content-Type": contentType }) },
       body: upload?.bytes ?? JSON.stringify(json),
-      signal: AbortSignal.any([timeoutController.signal, ...signals]),
+      signal: controller.signal,
     });
     const bytes = new Uint8Array(await response.arrayBuffer());
     result = {
@@ -81,12 +85,13 @@ export async function sendRequest<Result>(
     result = null;
   } finally {
     clearTimeout(timer);
+    signals.forEach((signal) => signal.removeEventListener("abort", abortRequest));
   }
 
   if (signals.some((signal) => signal.aborted)) {
     throw new RequestError("cancelled", `${method} ${path} was cancelled`);
   }
-  if (timeoutController.signal.aborted) {
+  if (controller.signal.aborted) {
     throw new RequestError("timeout", `${method} ${path} exceeded timeoutMs ${timeoutMs}`);
   }
   if (result === null) {
