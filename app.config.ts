@@ -23,6 +23,8 @@ const BLOCKED_PERMISSIONS = [
 ];
 
 const PLUGINS: ExpoConfig["plugins"] = [
+  // Registers the icon font with iOS. Otherwise the icons are blank until it has loaded.
+  "@react-native-vector-icons/material-design-icons",
   ["expo-audio", { enableBackgroundPlayback: false }],
   [
     "expo-build-properties",

@@ -52,6 +52,10 @@ test("iOS shows no library's default permission text", () => {
   expect(infoPlist).not.toContain("Allow $(PRODUCT_NAME)");
 });
 
+test("iOS registers the icon font at launch", () => {
+  expect(infoPlist).toContain("<string>MaterialDesignIcons.ttf</string>");
+});
+
 test("iOS declares no background mode", () => {
   expect(infoPlist).not.toContain("UIBackgroundModes");
 });

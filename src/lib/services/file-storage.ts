@@ -1,4 +1,4 @@
-import { File, Paths } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 
 /** Temporary files: recordings, captures, speech audio and exports. */
 export type FileStorage = {
@@ -10,10 +10,25 @@ export type FileStorage = {
   clearCache: () => void;
 };
 
+const APP_DIRECTORY_NAME = "Lehja";
+
+/** The cache's other entries are in use by the HTTP client, the font loader and the system. */
+const USER_CONTENT_DIRECTORY_NAMES = [
+  APP_DIRECTORY_NAME,
+  "Audio", // expo-audio on Android
+  "ExpoAudio", // expo-audio on iOS
+  "Camera",
+  "ImageManipulator",
+  "ImagePicker",
+  "expo-sharing-tmp",
+];
+
 export const phoneFileStorage: FileStorage = {
   readFile: (uri) => new File(uri).bytes(),
   async writeCacheFile(name, content) {
-    const file = new File(Paths.cache, name);
+    const directory = new Directory(Paths.cache, APP_DIRECTORY_NAME);
+    directory.create({ idempotent: true });
+    const file = new File(directory, name);
     await file.write(content);
     return file.uri;
   },
@@ -24,8 +39,11 @@ export const phoneFileStorage: FileStorage = {
     }
   },
   clearCache() {
-    for (const entry of Paths.cache.list()) {
-      entry.delete();
+    for (const name of USER_CONTENT_DIRECTORY_NAMES) {
+      const directory = new Directory(Paths.cache, name);
+      if (directory.exists) {
+        directory.delete();
+      }
     }
   },
 };
