@@ -1,10 +1,10 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
 import { Stack } from "expo-router";
 import type { ReactElement } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { KeyboardProvider } from "react-native-keyboard-controller";
 
 import { ScreenErrorBoundary } from "@/src/lib/components/screen-error-boundary";
+import { SheetHost } from "@/src/lib/components/sheet-host";
 import { ThemeProvider } from "@/src/lib/components/theme-provider";
 import { ToastHost } from "@/src/lib/components/toast-host";
 import { useDeviceState } from "@/src/lib/hooks/use-device-state";
@@ -22,7 +22,7 @@ export default function RootLayout(): ReactElement {
     <ThemeProvider setting={theme}>
       <GestureHandlerRootView>
         <KeyboardProvider>
-          <BottomSheetModalProvider>
+          <SheetHost>
             <Stack screenOptions={{ headerShown: false }}>
               <Stack.Protected guard={isOnboarded} redirectTo="onboarding/language">
                 <Stack.Screen name="(tabs)" />
@@ -36,7 +36,7 @@ export default function RootLayout(): ReactElement {
               <Stack.Screen name="paywall" options={{ animation: "slide_from_bottom" }} />
               <Stack.Screen name="full-screen" options={{ animation: "fade" }} />
             </Stack>
-          </BottomSheetModalProvider>
+          </SheetHost>
           <ToastHost />
         </KeyboardProvider>
       </GestureHandlerRootView>

@@ -57,7 +57,6 @@ export function AlertDialog({
         style={[styles.scrim, { backgroundColor: palette.scrim }]}
       >
         <Card
-          aria-modal
           style={[styles.dialog, { marginTop: insets.top + 12, marginBottom: insets.bottom + 12 }]}
         >
           <ScrollView contentContainerStyle={styles.content} keyboardShouldPersistTaps="handled">

@@ -7,8 +7,9 @@ import { AppText } from "./app-text";
 import { Button } from "./button";
 import { Card } from "./card";
 import { Icon, type IconName } from "./icon";
+import { useAnnouncement } from "./use-announcement";
 
-export type NoticeAction = { label: string; onPress: () => void };
+type NoticeAction = { label: string; onPress: () => void };
 
 type Props = {
   tone?: Tone;
@@ -27,6 +28,8 @@ export function Notice({
   actions = [],
 }: Props): ReactElement {
   const { foreground, background } = TONES[tone];
+  useAnnouncement(title);
+  useAnnouncement(message);
 
   return (
     <Card color={background}>

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 import { KeyboardAvoidingView } from "react-native-keyboard-controller";
-import { SafeAreaView, type Edge } from "react-native-safe-area-context";
+import { SafeAreaView, useSafeAreaInsets, type Edge } from "react-native-safe-area-context";
 
 import { usePalette } from "@/src/lib/contexts/theme";
 
@@ -15,9 +15,12 @@ type Props = PropsWithChildren<{
 /** The root of every screen. It keeps the content clear of the system bars and the keyboard. */
 export function ScreenContainer({ isTab = false, children }: Props): ReactElement {
   const palette = usePalette();
+  const insets = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the bottom inset, which would otherwise remain as a gap above it.
+      keyboardVerticalOffset={isTab ? 0 : -insets.bottom}
       style={[styles.fill, { backgroundColor: palette.background }]}
     >
       <SafeAreaView edges={isTab ? TAB_EDGES : undefined} style={styles.fill}>

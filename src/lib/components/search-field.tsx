@@ -1,10 +1,10 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput } from "react-native";
+import { StyleSheet } from "react-native";
 
-import { usePalette } from "@/src/lib/contexts/theme";
 import { MIN_TOUCH_SIZE, type ColorName } from "@/src/lib/theme";
 
+import { AppTextInput } from "./app-text-input";
 import { Card } from "./card";
 import { Icon } from "./icon";
 import { IconButton } from "./icon-button";
@@ -13,23 +13,20 @@ type Props = { label: string; query: string; onChange: (query: string) => void; 
 
 export function SearchField({ label, query, onChange, color }: Props): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
 
   return (
     <Card color={color} style={styles.field}>
       <Icon name="magnify" size={22} />
-      <TextInput
+      <AppTextInput
         role="searchbox"
         aria-label={label}
         placeholder={label}
-        placeholderTextColor={palette.textSecondary}
-        cursorColor={palette.accent}
         autoCapitalize="none"
         autoCorrect={false}
         enterKeyHint="search"
         value={query}
         onChangeText={onChange}
-        style={[styles.input, { color: palette.text }]}
+        style={styles.input}
       />
       {query !== "" && (
         <IconButton icon="close" label={t("actions.clearSearch")} onPress={() => onChange("")} />

@@ -14,6 +14,7 @@ import { usePalette } from "@/src/lib/contexts/theme";
 
 import { AppText } from "./app-text";
 import { IconButton } from "./icon-button";
+import { useSheetStack } from "./sheet-host";
 
 const TOP_MARGIN = 48;
 const FULL_HEIGHT = ["100%"];
@@ -47,6 +48,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: Props)
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { height } = useWindowDimensions();
+  const { isTopSheet } = useSheetStack();
   const modalRef = useRef<BottomSheetModal>(null);
   const topInset = insets.top + TOP_MARGIN;
 
@@ -65,7 +67,9 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: Props)
 
   const content = (
     <View
-      aria-modal
+      aria-hidden={!isTopSheet}
+      // A collapsed view would not receive VoiceOver's escape gesture.
+      collapsable={false}
       onAccessibilityEscape={onClose}
       style={[
         styles.content,
@@ -93,7 +97,8 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: Props)
       enableDynamicSizing={!isFullHeight}
       maxDynamicContentSize={height - topInset}
       snapPoints={isFullHeight ? FULL_HEIGHT : undefined}
-      keyboardBlurBehavior="restore"
+      // With "restore", a hiding keyboard cancels the closing animation, and the content never unmounts.
+      keyboardBlurBehavior="none"
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from "expo-router/js-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 
 import { usePalette } from "@/src/lib/contexts/theme";
 
@@ -24,7 +24,9 @@ export function TabBar({ state, navigateToTab, insets }: BottomTabBarProps): Rea
 
   return (
     <View
-      role="tablist"
+      // VoiceOver has no tab role. It names the subviews of a tab bar as tabs.
+      accessibilityRole={Platform.OS === "ios" ? "tabbar" : "tablist"}
+      collapsable={false}
       style={[styles.bar, { backgroundColor: palette.surface, paddingBottom: insets.bottom }]}
     >
       {state.routes.map((route, index) => {

@@ -1,10 +1,12 @@
 import type { ReactElement } from "react";
-import { StyleSheet, TextInput, View, type TextInputProps } from "react-native";
+import { StyleSheet, View, type TextInputProps } from "react-native";
 
 import { usePalette } from "@/src/lib/contexts/theme";
 import { CORNER_RADIUS, MIN_TOUCH_SIZE } from "@/src/lib/theme";
 
 import { AppText } from "./app-text";
+import { AppTextInput } from "./app-text-input";
+import { useAnnouncement } from "./use-announcement";
 
 type Props = TextInputProps & { label: string; error?: string };
 
@@ -12,25 +14,20 @@ type Props = TextInputProps & { label: string; error?: string };
 export function TextField({ label, error, style, ...props }: Props): ReactElement {
   const palette = usePalette();
   const borderColor = error === undefined ? palette.textSecondary : palette.danger;
+  useAnnouncement(error);
 
   return (
     <View style={styles.field}>
       <AppText aria-hidden variant="smallStrong" color="textSecondary">
         {label}
       </AppText>
-      <TextInput
+      <AppTextInput
         aria-label={label}
-        placeholderTextColor={palette.textSecondary}
-        cursorColor={palette.accent}
         {...props}
-        style={[
-          styles.input,
-          { color: palette.text, backgroundColor: palette.surface, borderColor },
-          style,
-        ]}
+        style={[styles.input, { backgroundColor: palette.surface, borderColor }, style]}
       />
       {error !== undefined && (
-        <AppText role="alert" aria-live="polite" variant="small" color="danger">
+        <AppText role="alert" accessibilityLiveRegion="polite" variant="small" color="danger">
           {error}
         </AppText>
       )}

@@ -1,3 +1,4 @@
+import { DarkTheme, DefaultTheme, ThemeProvider as NavigationThemeProvider } from "expo-router";
 import { StatusBar } from "expo-status-bar";
 import * as SystemUI from "expo-system-ui";
 import { useEffect, type PropsWithChildren, type ReactElement } from "react";
@@ -25,7 +26,10 @@ export function ThemeProvider({ setting, children }: Props): ReactElement {
   return (
     <ColorSchemeContext value={scheme}>
       <StatusBar style={scheme === "dark" ? "light" : "dark"} />
-      {children}
+      {/* The navigators paint their theme's background behind each screen. */}
+      <NavigationThemeProvider value={scheme === "dark" ? DarkTheme : DefaultTheme}>
+        {children}
+      </NavigationThemeProvider>
     </ColorSchemeContext>
   );
 }

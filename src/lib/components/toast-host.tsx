@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 import { StyleSheet } from "react-native";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import Toast, { type ToastConfigParams } from "react-native-toast-message";
 
@@ -44,12 +45,14 @@ const TOAST_CONFIG = { notice: renderNotice };
 /** Draws the notices of `showToast`. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The library avoids the keyboard only on iOS.
+  const keyboardHeight = useKeyboardState((state) => state.height);
   return (
     <Toast
       config={TOAST_CONFIG}
       type="notice"
       position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
+      bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
     />
   );
 }

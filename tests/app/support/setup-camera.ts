@@ -1,3 +1,5 @@
+import "./setup-sheet";
+
 import * as mockCamera from "./fake-camera";
 
 jest.mock("expo-camera", () => mockCamera.expoCameraMock);

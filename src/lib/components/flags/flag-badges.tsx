@@ -6,6 +6,7 @@ import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { Chip } from "@/src/lib/components/chip";
+import { useAnnouncement } from "@/src/lib/components/use-announcement";
 import { groupTermFlags, type FlagGroup } from "@/src/lib/text/flag-groups";
 
 import { FLAG_TONES, getFlagIcon, getFlagLabel } from "./flag-style";
@@ -44,6 +45,8 @@ export function FlagBadges({
   const [openIndex, setOpenIndex] = useState<number | null>(null);
   const groups = groupTermFlags(flags, sourceText);
   const openGroup = openIndex === null ? undefined : groups[openIndex];
+  const detail = openGroup && getBadgeDetail(openGroup, t);
+  useAnnouncement(detail);
   if (groups.length === 0) {
     return null;
   }
@@ -62,9 +65,9 @@ export function FlagBadges({
           />
         ))}
       </View>
-      {openGroup && (
-        <AppText aria-live="polite" variant="small">
-          {getBadgeDetail(openGroup, t)}
+      {detail !== undefined && (
+        <AppText accessibilityLiveRegion="polite" variant="small">
+          {detail}
         </AppText>
       )}
     </View>

@@ -1,15 +1,13 @@
 import { BottomSheetSectionList } from "@gorhom/bottom-sheet";
 import { DETECT, getLanguage, LANGUAGES, type Language } from "@lehja/contract";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Keyboard, StyleSheet } from "react-native";
-import { useKeyboardState } from "react-native-keyboard-controller";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { OptionRow } from "@/src/lib/components/option-row";
-import { SearchField } from "@/src/lib/components/search-field";
+import { SearchSheet, type SearchListProps } from "@/src/lib/components/search-sheet";
 import { SectionTitle } from "@/src/lib/components/section-title";
-import { Sheet } from "@/src/lib/components/sheet";
 import { useAppSelector } from "@/src/lib/hooks/use-store";
 import { searchLanguages, sortLanguages } from "@/src/lib/text/language-names";
 
@@ -27,8 +25,8 @@ export type LanguageSheetProps = {
 
 type Section = { title?: string; data: readonly Language[] };
 
-// The query lives below the sheet's portal, which would pass each keystroke on one render late.
-function LanguageList({
+export function LanguageSheet({
+  title,
   selectedTag,
   languages = LANGUAGES,
   canDetect,
@@ -37,42 +35,33 @@ function LanguageList({
 }: LanguageSheetProps): ReactElement {
   const { t, i18n } = useTranslation();
   const recentTags = useAppSelector((state) => state.languages.recentTags);
-  const keyboardHeight = useKeyboardState((state) => state.height);
-  const [query, setQuery] = useState("");
-  const isSearching = query.trim() !== "";
 
-  const sections: Section[] = isSearching
-    ? [{ data: searchLanguages(languages, query, i18n.language) }]
-    : [
-        {
-          title: t("languages.recent"),
-          data: recentTags.map(getLanguage).filter((language) => languages.includes(language)),
-        },
-        { title: t("languages.indian"), data: languages.filter(({ isIndian }) => isIndian) },
-        { title: t("languages.all"), data: sortLanguages(languages, i18n.language) },
-      ];
+  const allSections: Section[] = [
+    {
+      title: t("languages.recent"),
+      data: recentTags.map(getLanguage).filter((language) => languages.includes(language)),
+    },
+    { title: t("languages.indian"), data: languages.filter(({ isIndian }) => isIndian) },
+    { title: t("languages.all"), data: sortLanguages(languages, i18n.language) },
+  ];
 
   function handleSelect(tag: string): void {
-    Keyboard.dismiss();
     onClose();
     onSelect(tag);
   }
 
-  return (
-    <>
-      <SearchField
-        color="background"
-        label={t("languages.search")}
-        query={query}
-        onChange={setQuery}
-      />
+  function renderList(query: string, listProps: SearchListProps): ReactElement {
+    const isSearching = query.trim() !== "";
+    const sections = isSearching
+      ? [{ data: searchLanguages(languages, query, i18n.language) }]
+      : allSections;
+    return (
       <BottomSheetSectionList<Language, Section>
+        {...listProps}
         sections={sections.filter(({ data }) => data.length > 0)}
         keyExtractor={({ tag }) => tag}
         initialNumToRender={20}
         stickySectionHeadersEnabled={false}
-        keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.list, { paddingBottom: keyboardHeight }]}
         ListHeaderComponent={
           canDetect && !isSearching ? (
             <OptionRow
@@ -99,19 +88,17 @@ function LanguageList({
           />
         )}
       />
-    </>
-  );
-}
+    );
+  }
 
-export function LanguageSheet(props: LanguageSheetProps): ReactElement {
   return (
-    <Sheet isFullHeight title={props.title} onClose={props.onClose}>
-      <LanguageList {...props} />
-    </Sheet>
+    <SearchSheet
+      title={title}
+      searchLabel={t("languages.search")}
+      renderList={renderList}
+      onClose={onClose}
+    />
   );
 }
 
-const styles = StyleSheet.create({
-  list: { paddingTop: 8 },
-  noMatch: { padding: 24, textAlign: "center" },
-});
+const styles = StyleSheet.create({ noMatch: { padding: 24, textAlign: "center" } });

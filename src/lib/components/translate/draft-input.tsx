@@ -2,14 +2,14 @@ import { countCharacters } from "@lehja/contract";
 import * as Clipboard from "expo-clipboard";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, TextInput, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
+import { AppTextInput } from "@/src/lib/components/app-text-input";
 import { Card } from "@/src/lib/components/card";
 import { Icon } from "@/src/lib/components/icon";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { Touchable } from "@/src/lib/components/touchable";
-import { usePalette } from "@/src/lib/contexts/theme";
 import { useAppDispatch, useAppSelector } from "@/src/lib/hooks/use-store";
 import { runInBackground } from "@/src/lib/log";
 import { selectMaxLength } from "@/src/lib/store/account";
@@ -21,7 +21,6 @@ import { showToast } from "@/src/lib/toast";
 /** The text input with Paste, Clear and the character counter. Longer text scrolls inside `maxHeight`. */
 export function DraftInput({ maxHeight }: { maxHeight: number }): ReactElement {
   const { t } = useTranslation();
-  const palette = usePalette();
   const dispatch = useAppDispatch();
   const text = useAppSelector((state) => state.draft.text);
   const maxLength = useAppSelector(selectMaxLength);
@@ -45,15 +44,13 @@ export function DraftInput({ maxHeight }: { maxHeight: number }): ReactElement {
   return (
     <Card>
       <View style={styles.inputRow}>
-        <TextInput
+        <AppTextInput
           multiline
           aria-label={t("translate.inputLabel")}
           placeholder={t("translate.placeholder")}
-          placeholderTextColor={palette.textSecondary}
-          cursorColor={palette.accent}
           value={text}
           onChangeText={(changedText) => dispatch(draftChanged(changedText))}
-          style={[styles.input, { color: palette.text, maxHeight }]}
+          style={[styles.input, { maxHeight }]}
         />
         {text !== "" && (
           <IconButton icon="close" label={t("translate.clear")} onPress={clearText} />

@@ -76,7 +76,7 @@ export function TurnStatus(): ReactElement {
       <View style={styles.line}>
         <AppText
           // The microphone would record a screen reader's announcement.
-          aria-live={isRecording ? "off" : "polite"}
+          accessibilityLiveRegion={isRecording ? "none" : "polite"}
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           style={styles.text}
         >
