@@ -68,6 +68,16 @@ describe("the overlay", () => {
     expect(screen.queryByText("Spicy noodle soup.")).toBeNull();
     expect(screen.getByRole("button", { name: "Shrink photo" })).toBeOnTheScreen();
   });
+
+  test("keeps the warning of a changed number below an enlarged photo", async () => {
+    const blocks = [createBlock("2.5 मिली", "25 ml", [createMismatchFlag("2.5")])];
+    await renderApp();
+    await scanMenu({ blocks }, { ...loadPhoto(), size: { width: 1200, height: 1600 } });
+
+    await pressButton("Enlarge photo");
+
+    expect(screen.getByRole("alert", { name: /“2.5” is not the same/ })).toBeOnTheScreen();
+  });
 });
 
 describe("the scene panel", () => {

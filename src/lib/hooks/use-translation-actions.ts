@@ -10,13 +10,13 @@ import { recordError, runInBackground } from "@/src/lib/log";
 import { fullScreenOpened, type FullScreenContent } from "@/src/lib/store/full-screen";
 import { editTranslation } from "@/src/lib/store/records";
 import { reopenTranslation } from "@/src/lib/store/translation-thunks";
-import { formatShareText } from "@/src/lib/text/share-text";
+import { appendMismatchWarnings, formatShareText } from "@/src/lib/text/share-text";
 import { showToast } from "@/src/lib/toast";
 
 import { useAppDispatch } from "./use-store";
 
 type TranslationActions = {
-  copyText: (text: string) => void;
+  copyTranslation: (content: Pick<Translation, "targetText" | "flags">) => void;
   shareTranslation: (translation: Translation) => void;
   toggleStar: (translation: Translation) => void;
   openFullScreen: (content: FullScreenContent) => void;
@@ -30,7 +30,8 @@ export function useTranslationActions(): TranslationActions {
 
   return useMemo<TranslationActions>(
     () => ({
-      copyText(text) {
+      copyTranslation({ targetText, flags }) {
+        const text = appendMismatchWarnings(targetText, flags, t);
         runInBackground(
           "copy",
           Clipboard.setStringAsync(text).then(() => showToast(t("actions.copied"))),

@@ -20,7 +20,7 @@ type Props = BlockProps & { onClose: () => void };
 /** The details of one block. */
 export function BlockSheet({ scan, block, actions, onClose }: Props): ReactElement {
   const { t } = useTranslation();
-  const { copyText } = useTranslationActions();
+  const { copyTranslation } = useTranslationActions();
 
   return (
     <Sheet title={t("scan.blockTitle")} onClose={onClose}>
@@ -37,7 +37,7 @@ export function BlockSheet({ scan, block, actions, onClose }: Props): ReactEleme
         <IconButton
           icon="content-copy"
           label={t("actions.copy")}
-          onPress={() => copyText(block.targetText)}
+          onPress={() => copyTranslation(block)}
         />
         <BlockStarButton scan={scan} block={block} actions={actions} />
         <Button

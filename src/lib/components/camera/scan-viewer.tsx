@@ -2,9 +2,10 @@ import type { ScanBlock } from "@lehja/contract";
 import { FlashList } from "@shopify/flash-list";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
+import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { Card } from "@/src/lib/components/card";
+import { MismatchWarning } from "@/src/lib/components/flags/mismatch-warning";
 import { IconButton } from "@/src/lib/components/icon-button";
 import { ScreenHeader } from "@/src/lib/components/screen-header";
 import { SectionTitle } from "@/src/lib/components/section-title";
@@ -89,7 +90,11 @@ export function ScanViewer({ result, onBack }: Props): ReactElement {
           </Card>
         )}
       </View>
-      {!isEnlarged && (
+      {isEnlarged ? (
+        <ScrollView style={styles.warning}>
+          <MismatchWarning flags={scan.blocks.flatMap((block) => block.flags)} />
+        </ScrollView>
+      ) : (
         <FlashList
           data={scan.blocks}
           contentContainerStyle={styles.list}
@@ -117,5 +122,6 @@ export function ScanViewer({ result, onBack }: Props): ReactElement {
 const styles = StyleSheet.create({
   enlargedPhoto: { flex: 1 },
   enlargeButton: { position: "absolute", right: 8, bottom: 8, borderRadius: MIN_TOUCH_SIZE / 2 },
+  warning: { flexGrow: 0, maxHeight: "25%" },
   list: { padding: SCREEN_PADDING },
 });

@@ -26,8 +26,8 @@ export type RowContext = {
 export function useRowActions({ listName, translation, onEditNote }: RowContext): RowAction[] {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { toggleStar, copyText, shareTranslation, openFullScreen } = useTranslationActions();
-  const { id, starred, note, targetText } = translation;
+  const { toggleStar, copyTranslation, shareTranslation, openFullScreen } = useTranslationActions();
+  const { id, starred, note } = translation;
 
   function offerUndo(message: string, onPress: () => void): void {
     showToast(message, {
@@ -58,7 +58,7 @@ export function useRowActions({ listName, translation, onEditNote }: RowContext)
       label: t("actions.fullScreen"),
       onPress: () => openFullScreen(translation),
     },
-    { icon: "content-copy", label: t("actions.copy"), onPress: () => copyText(targetText) },
+    { icon: "content-copy", label: t("actions.copy"), onPress: () => copyTranslation(translation) },
     {
       icon: "share-variant",
       label: t("actions.share"),

@@ -15,6 +15,7 @@ import { IconButton } from "@/src/lib/components/icon-button";
 import { Notice } from "@/src/lib/components/notice";
 import { PlayButton } from "@/src/lib/components/play-button";
 import { Touchable } from "@/src/lib/components/touchable";
+import { useAnnouncement } from "@/src/lib/components/use-announcement";
 import { useLanguageName } from "@/src/lib/hooks/use-language-name";
 import { useAppSelector } from "@/src/lib/hooks/use-store";
 import { useTranslationActions } from "@/src/lib/hooks/use-translation-actions";
@@ -48,6 +49,8 @@ export function ResultCard({ translation, isSaved }: TranslationResult): ReactEl
     ? t("result.detected", { language: getName(sourceLang) })
     : getName(sourceLang);
   const modeSuffix = mode === currentMode ? "" : ` · ${t(`modes.${mode}.name`)}`;
+
+  useAnnouncement(targetText);
 
   function openExplainer(): void {
     if (isPro) {
@@ -92,7 +95,7 @@ export function ResultCard({ translation, isSaved }: TranslationResult): ReactEl
         <IconButton
           icon="content-copy"
           label={t("actions.copy")}
-          onPress={() => actions.copyText(targetText)}
+          onPress={() => actions.copyTranslation(translation)}
         />
         <IconButton
           icon="share-variant"
