@@ -15,23 +15,23 @@ import { closeScreen } from "@/src/lib/navigation";
 export default function StoredScanScreen(): ReactElement {
   const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const stored = useStoredScan(id);
+  const storedScan = useStoredScan(id);
 
-  if (stored.status === "done" && stored.value) {
+  if (storedScan.status === "done" && storedScan.value) {
     return (
       <ScreenContainer>
-        <ScanViewer result={stored.value} onBack={closeScreen} />
+        <ScanViewer result={storedScan.value} onBack={closeScreen} />
       </ScreenContainer>
     );
   }
   return (
     <ScreenContainer>
       <ScreenHeader title={t("scan.title")} onBack={closeScreen} />
-      {stored.status === "loading" && <LoadingRow label={t("scan.loading")} />}
-      {stored.status === "done" && <EmptyState icon="image-off" message={t("scan.missing")} />}
-      {stored.status === "failed" && (
+      {storedScan.status === "loading" && <LoadingRow label={t("scan.loading")} />}
+      {storedScan.status === "done" && <EmptyState icon="image-off" message={t("scan.missing")} />}
+      {storedScan.status === "failed" && (
         <EmptyState icon="alert" message={t("failures.unexpected")}>
-          <Button label={t("actions.retry")} onPress={stored.retry} />
+          <Button label={t("actions.retry")} onPress={storedScan.retry} />
         </EmptyState>
       )}
     </ScreenContainer>

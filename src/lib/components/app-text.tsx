@@ -31,21 +31,16 @@ export function AppText({
   ...props
 }: Props): ReactElement {
   const palette = usePalette();
-  const isReversed = language !== undefined && isRightToLeft(language);
+  const isRtl = language !== undefined && isRightToLeft(language);
 
   return (
     <Text
       {...props}
       accessibilityLanguage={language}
-      style={[
-        variants[variant],
-        { color: palette[color] },
-        isReversed && styles.rightToLeft,
-        style,
-      ]}
+      style={[variants[variant], { color: palette[color] }, isRtl && styles.rightToLeft, style]}
     >
-      {isReversed && RIGHT_TO_LEFT_MARK}
-      {isReversed && typeof children === "string" ? markParagraphs(children, language) : children}
+      {isRtl && RIGHT_TO_LEFT_MARK}
+      {isRtl && typeof children === "string" ? markParagraphs(children, language) : children}
     </Text>
   );
 }

@@ -16,8 +16,8 @@ import { PhotoImage } from "./photo-frame";
 
 function ScanLink({ id }: { id: string }): ReactElement | null {
   const { t } = useTranslation();
-  const stored = useStoredScan(id);
-  if (stored.status !== "done" || stored.value === null) {
+  const storedScan = useStoredScan(id);
+  if (storedScan.status !== "done" || storedScan.value === null) {
     return null;
   }
   return (
@@ -27,7 +27,7 @@ function ScanLink({ id }: { id: string }): ReactElement | null {
       style={styles.link}
     >
       <Card color="border" style={styles.image}>
-        <PhotoImage uri={stored.value.imageUri} contentFit="cover" />
+        <PhotoImage uri={storedScan.value.imageUri} contentFit="cover" />
       </Card>
       <AppText variant="bodyStrong" color="accent" style={styles.label}>
         {t("scan.open")}

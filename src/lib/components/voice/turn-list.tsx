@@ -16,11 +16,11 @@ type ItemProps = PropsWithChildren<{ onAppear: (offset: number) => void }>;
 
 /** Reports its vertical offset in the list once, when it is first laid out. */
 function ListItem({ onAppear, children }: ItemProps): ReactElement {
-  const hasAppeared = useRef(false);
+  const hasAppearedRef = useRef(false);
 
   function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    if (!hasAppeared.current) {
-      hasAppeared.current = true;
+    if (!hasAppearedRef.current) {
+      hasAppearedRef.current = true;
       onAppear(nativeEvent.layout.y);
     }
   }
@@ -46,7 +46,7 @@ function VoiceIntroduction(): ReactElement {
 
 /** The turns so far, then the current turn's transcript and notices. */
 export function TurnList(): ReactElement {
-  const scrollView = useRef<ComponentRef<typeof ScrollView>>(null);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const turns = useAppSelector((state) => state.voice.turns);
   const transcript = useAppSelector((state) => state.voice.transcript);
   const failure = useAppSelector((state) => state.voice.failure);
@@ -56,14 +56,14 @@ export function TurnList(): ReactElement {
   // The list scrolls to the top of a new item, since the end of a long turn would hide its warning.
   function scrollToOffset(offset: number): void {
     // The native view has its new content height only on the next frame.
-    requestAnimationFrame(() => scrollView.current?.scrollTo({ y: offset }));
+    requestAnimationFrame(() => scrollViewRef.current?.scrollTo({ y: offset }));
   }
 
   if (turns.length === 0 && !transcript && !failure && isOnline && canTranscribe) {
     return <VoiceIntroduction />;
   }
   return (
-    <ScrollView ref={scrollView} contentContainerStyle={styles.content}>
+    <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       {turns.map((turn) => (
         <ListItem key={turn.translation.id} onAppear={scrollToOffset}>
           <TurnBubble turn={turn} />
