@@ -1,25 +1,24 @@
-/** Indian conventions with Latin digits, as on phones, tickets and prescriptions. */
-function getFormatLocale(appLang: string): string {
-  return `${appLang}-IN-u-nu-latn`;
+const NUMBER_FORMAT = new Intl.NumberFormat("en-IN");
+/** Zero to nine in Devanagari, then in Bengali. The other app languages format with Latin digits. */
+const NATIVE_DIGITS = "०१२३४५६७८९০১২৩৪৫৬৭৮৯";
+
+/** Phones, tickets and prescriptions use Latin digits. Hermes on iOS ignores `-u-nu-latn`. */
+function toLatinDigits(text: string): string {
+  return text.replace(/[०-९০-৯]/g, (digit) => String(NATIVE_DIGITS.indexOf(digit) % 10));
 }
 
 export function formatNumber(value: number): string {
-  return value.toLocaleString("en-IN");
+  return NUMBER_FORMAT.format(value);
 }
 
 /** Formats the ISO 8601 `time` as a local date, such as "8 Jan 2028". */
 export function formatDate(time: string, appLang: string): string {
-  return new Date(time).toLocaleDateString(getFormatLocale(appLang), {
-    day: "numeric",
-    month: "short",
-    year: "numeric",
-  });
+  const options = { day: "numeric", month: "short", year: "numeric" } as const;
+  return toLatinDigits(new Date(time).toLocaleDateString(`${appLang}-IN`, options));
 }
 
 /** Formats the ISO 8601 `time` as a local time of day, such as "6:42 pm". */
 export function formatTime(time: string, appLang: string): string {
-  return new Date(time).toLocaleTimeString(getFormatLocale(appLang), {
-    hour: "numeric",
-    minute: "2-digit",
-  });
+  const options = { hour: "numeric", minute: "2-digit" } as const;
+  return toLatinDigits(new Date(time).toLocaleTimeString(`${appLang}-IN`, options));
 }

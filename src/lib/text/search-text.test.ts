@@ -7,6 +7,7 @@ test.each([
   ["Cyrillic case", "Где", "где"],
   ["a precomposed nukta", "\u095Bरूर", "जरूर"],
   ["a combining nukta", "ज\u093Cरूर", "जरूर"],
+  ["a candrabindu, which people type as an anusvara", "कहाँ", "कहां"],
   ["typographic apostrophes", "don’t", "don't"],
   ["runs of whitespace", "  two\n teas ", "two teas"],
 ])("folds %s", (_name, text, expected) => {

@@ -11,9 +11,14 @@ export function getMismatchMessages(flags: Flag[], t: TFunction): string[] {
   return [...new Set(messages)];
 }
 
+/** Adds a line to `text` for each mismatch in `flags`, so that the warning leaves the app with it. */
+export function appendMismatchWarnings(text: string, flags: Flag[], t: TFunction): string {
+  return [text, ...getMismatchMessages(flags, t).map((message) => `⚠ ${message}`)].join("\n");
+}
+
 /** Formats `translation` as "source → target (mode)", followed by its mismatch warnings. */
 export function formatShareText(translation: Translation, t: TFunction): string {
   const { sourceText, targetText, mode, flags } = translation;
-  const warnings = getMismatchMessages(flags, t).map((message) => `⚠ ${message}`);
-  return [`${sourceText} → ${targetText} (${t(`modes.${mode}.name`)})`, ...warnings].join("\n");
+  const modeName = t(`modes.${mode}.name`);
+  return appendMismatchWarnings(`${sourceText} → ${targetText} (${modeName})`, flags, t);
 }
