@@ -152,10 +152,11 @@ export function createApi(session: Session): Api {
         parseBody: createJsonParser(tokensSchema),
       }),
     revokeSession: () => session.sendOnce({ ...AUTH_CALL, path: "/auth/sign-out" }),
-    getAccount: () => session.sendRequest({ ...ACCOUNT_CALL, method: "GET" }),
-    updatePreferences: (json) => session.sendRequest({ ...ACCOUNT_CALL, method: "PATCH", json }),
+    // These three return the account. In parallel, an older state could arrive last and undo a purchase.
+    getAccount: () => session.enqueueRequest({ ...ACCOUNT_CALL, method: "GET" }),
+    updatePreferences: (json) => session.enqueueRequest({ ...ACCOUNT_CALL, method: "PATCH", json }),
     submitPurchase: (json) =>
-      session.sendRequest({ ...ACCOUNT_CALL, method: "POST", path: "/purchases", json }),
+      session.enqueueRequest({ ...ACCOUNT_CALL, method: "POST", path: "/purchases", json }),
     deleteAccount: () =>
       session.sendRequest({ ...ACCOUNT_CALL, method: "DELETE", parseBody: parseEmptyBody }),
   };

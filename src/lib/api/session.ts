@@ -21,6 +21,7 @@ export class Session {
   private readonly options: Options;
   private tokens: Tokens | null = null;
   private pendingRefresh: Promise<void> | null = null;
+  private lastQueuedRequest: Promise<unknown> = Promise.resolve();
   /** Aborts when the user changes, so that no response reaches another user's state. */
   private controller = new AbortController();
 
@@ -62,6 +63,14 @@ export class Session {
       }
       throw error;
     }
+  }
+
+  /** Sends `request` once every earlier queued request has ended. A change of user cancels it too. */
+  enqueueRequest<Result>(request: Omit<HttpRequest<Result>, "signals">): Promise<Result> {
+    const signals = [this.controller.signal];
+    const result = this.lastQueuedRequest.then(() => this.sendRequest({ ...request, signals }));
+    this.lastQueuedRequest = Promise.allSettled([result]);
+    return result;
   }
 
   /** Sends `request` once with the current tokens. A change of user does not cancel it. */
