@@ -1,12 +1,14 @@
 import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { backend, CHAT_PATH } from "./support/backend";
+import { capturePhoto } from "./support/camera-actions";
 import { setOnline } from "./support/fake-network";
+import { cacheFiles } from "./support/fake-storage";
+import { openAccount, signOut } from "./support/history-actions";
 import { renderApp } from "./support/render-app";
 import {
   enterText,
   openTab,
-  pickOption,
   pressButton,
   requestCode,
   setAppState,
@@ -21,25 +23,6 @@ const GUEST_CARD = "Sign in, Free plan · no account";
 async function openSignIn() {
   await pressButton("Settings");
   await pressButton(GUEST_CARD);
-}
-
-/** Leaves the app on Settings. */
-async function signOut() {
-  await pressButton("Settings");
-  await pressButton(/@lehja\.test/);
-  await pressButton("Sign out");
-  await pressButton("Yes, sign out");
-  await screen.findByRole("button", { name: GUEST_CARD });
-}
-
-async function openDeletion() {
-  await pressButton("Settings");
-  await pressButton("Delete my data");
-}
-
-async function confirmDeletion() {
-  await enterText("Type DELETE to confirm", "DELETE");
-  await pressButton("Delete everything");
 }
 
 describe("sign-in", () => {
@@ -74,6 +57,17 @@ describe("sign-in", () => {
 
     expect(await screen.findByText(/^That code isn't right/)).toBeOnTheScreen();
     expect(screen.getByRole("button", { name: /^Send a new code/ })).toBeOnTheScreen();
+  });
+
+  test("reports an expired code", async () => {
+    await renderApp();
+    await openSignIn();
+    const code = await requestCode("expired-code@lehja.test");
+    backend.clock.time = new Date(Date.now() + 11 * 60 * 1000);
+
+    await enterText("Six-digit code", code);
+
+    expect(await screen.findByText(/^That code no longer works/)).toBeOnTheScreen();
   });
 
   test("sends a new code after the countdown", async () => {
@@ -139,126 +133,86 @@ describe("a session", () => {
     expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
   });
 
-  test("saves a new home language to the account", async () => {
-    const { client } = await renderApp({ plan: "free" });
-    await pressButton("Settings");
-    await pressButton("Home language: English");
+  test("that has expired passes none of its records to the next account", async () => {
+    const nextAccount = await backend.createAccount({ plan: "lifetime" });
+    const { client } = await renderApp({ plan: "lifetime", history });
+    await setAppState("background");
+    await act(() => client.sendRequest("POST", "/auth/sign-out"));
+    await setAppState("active");
 
-    await pickOption("Tamil, தமிழ்");
+    await pressButton("Sign in again");
+    await signIn(nextAccount.email);
+    await openAccount(nextAccount.email);
+    await screen.findByText("Up to date");
 
-    await waitFor(async () =>
-      expect((await client.get("/me")).body.user).toMatchObject({ homeLang: "ta" }),
-    );
+    const { body } = await act(() => nextAccount.client.post("/sync", { cursor: 0, changes: [] }));
+    expect(body.changes).toEqual([]);
+  });
+
+  test("is not resumed from the tokens that an uninstalled copy left in the keychain", async () => {
+    await renderApp({ plan: "lifetime", cachedAccount: { user: null } });
+
+    expect(await screen.findByText("left today: 20")).toBeOnTheScreen();
   });
 });
 
 describe("sign-out", () => {
-  test("hides the account's records from the next account", async () => {
-    await renderApp({ plan: "free", history });
-    await signOut();
-
+  async function openPhrasebookAs(email: string) {
     await pressButton(GUEST_CARD);
-    await signIn("next-user@lehja.test");
-    await screen.findByRole("button", { name: /^next-user@/ });
+    await signIn(email);
+    await screen.findByRole("button", { name: `${email}, Free plan` });
     await pressButton("Back");
     await openTab("Phrasebook");
+  }
+
+  test("hides the account's records from the next account", async () => {
+    const { email } = await renderApp({ plan: "free", history });
+    await signOut(email);
+
+    await openPhrasebookAs("next-user@lehja.test");
 
     expect(await screen.findByText("Star a translation to keep it here.")).toBeOnTheScreen();
   });
 
   test("keeps the account's records for its next sign-in", async () => {
     const { email } = await renderApp({ plan: "free", history });
-    await signOut();
+    await signOut(email);
 
-    await pressButton(GUEST_CARD);
-    await signIn(email);
-    await screen.findByRole("button", { name: `${email}, Free plan` });
-    await pressButton("Back");
-    await openTab("Phrasebook");
+    await openPhrasebookAs(email);
 
     expect(await screen.findByText(SAVED_TEXT)).toBeOnTheScreen();
   });
 
   test("discards a translation in flight", async () => {
-    const { database } = await renderApp({ plan: "free" });
+    const { database, email } = await renderApp({ plan: "free" });
     const modelRequest = backend.model.holdNextRequest(CHAT_PATH);
     await translateText("Where is the station?");
     await act(() => modelRequest.received);
 
-    await signOut();
+    await signOut(email);
 
     await act(() => modelRequest.closed);
     expect(await database.selectRows("SELECT id FROM translations")).toEqual([]);
   });
-});
 
-describe("Delete my data", () => {
-  test("check 11: empties the database and signs the user out", async () => {
-    const { database, client } = await renderApp({ plan: "free", history });
-    await openDeletion();
-
-    await confirmDeletion();
-    await pressButton("Continue");
-    await pressButton("Start translating");
-    await pressButton("Settings");
-
-    expect(await screen.findByRole("button", { name: GUEST_CARD })).toBeOnTheScreen();
-    expect(await database.selectRows("SELECT id FROM translations")).toEqual([]);
-    expect((await client.get("/me")).body.code).toBe("account_deleted");
-  });
-
-  test("waits for the word DELETE", async () => {
-    await renderApp();
-    await openDeletion();
-
-    await enterText("Type DELETE to confirm", "DELET");
-
-    expect(screen.getByRole("button", { name: "Delete everything" })).toBeDisabled();
-  });
-
-  test("does not refill a guest's quota", async () => {
-    await renderApp({ usedCount: 3 });
-    await openDeletion();
-
-    await confirmDeletion();
-    await pressButton("Continue");
-    await pressButton("Start translating");
-
-    expect(await screen.findByText("left today: 17")).toBeOnTheScreen();
-  });
-
-  test("changes nothing when the server is unreachable", async () => {
-    const { database } = await renderApp({ plan: "free", history });
+  test("discards a photo that waits for Retry", async () => {
+    const { email } = await renderApp({ plan: "free" });
     await setOnline(false);
-    await openDeletion();
+    await capturePhoto();
+    await screen.findByRole("button", { name: "Retry" });
 
-    await confirmDeletion();
+    await signOut(email);
+    await pressButton("Back");
 
-    expect(
-      await screen.findByText("Can't reach Lehja, so nothing was deleted. Try again."),
-    ).toBeOnTheScreen();
-    expect(await database.selectRows("SELECT id FROM translations")).toHaveLength(1);
+    expect(await screen.findByRole("button", { name: "Take photo" })).toBeOnTheScreen();
   });
 
-  test("warns a Lifetime user", async () => {
-    await renderApp({ plan: "lifetime" });
+  test("deletes the account's exported history from the cache", async () => {
+    const { email } = await renderApp({ plan: "free" });
+    cacheFiles.set("file:///cache/lehja-history.csv", new Uint8Array());
 
-    await openDeletion();
+    await signOut(email);
 
-    expect(
-      await screen.findByText("You will lose Pro Lifetime with this account."),
-    ).toBeOnTheScreen();
-  });
-
-  test("on another phone erases the account's records on this one", async () => {
-    const { client, database } = await renderApp({ plan: "free", history });
-    await setAppState("background");
-    await act(() => client.sendRequest("DELETE", "/me"));
-
-    await setAppState("active");
-
-    await waitFor(async () =>
-      expect(await database.selectRows("SELECT id FROM translations")).toEqual([]),
-    );
+    expect(cacheFiles.size).toBe(0);
   });
 });

@@ -26,7 +26,7 @@ function answerNextTranslation(status: number, body: string) {
 }
 
 describe("a failed request", () => {
-  test.each([
+  test.each<{ fault: string; arrange: () => unknown; message: string | RegExp }>([
     {
       fault: "a model that is loading",
       arrange: () => backend.model.queueResponse(CHAT_PATH, { status: 503, body: {} }),
@@ -93,6 +93,24 @@ describe("Cancel", () => {
     await waitFor(async () => expect(await app.getRemainingCount()).toBe(20));
   });
 
+  test("and a second try count once when the server had already answered", async () => {
+    await renderApp();
+    const serverAnswer = new Promise((resolve) =>
+      interceptNextRequest("/translate", (sendRequest, init) => {
+        resolve(sendRequest());
+        return new Promise((_resolve, reject) => init?.signal?.addEventListener("abort", reject));
+      }),
+    );
+    await translateText(TEXT);
+    await act(() => serverAnswer);
+    await pressButton("Cancel");
+
+    await pressButton("Translate");
+
+    await screen.findByText(TRANSLATION);
+    expect(screen.getByText("left today: 19")).toBeOnTheScreen();
+  });
+
   test("keeps a late reply from replacing a newer result", async () => {
     await renderApp();
     let deliverLateReply = () => {};
@@ -131,7 +149,7 @@ describe("storage", () => {
 
   test("a translation still shows when the disk is full", async () => {
     const { connection } = await renderApp();
-    jest.spyOn(connection, "runAsync").mockRejectedValue(new Error("database or disk is full"));
+    await connection.execAsync("PRAGMA query_only = ON");
 
     await translateText(TEXT);
 

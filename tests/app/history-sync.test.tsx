@@ -12,14 +12,7 @@ import { loseNextResponse, setOnline } from "./support/fake-network";
 import { savedImages } from "./support/fake-storage";
 import { attachScan, expectRows, openAccount, signOut } from "./support/history-actions";
 import { renderApp } from "./support/render-app";
-import {
-  enterText,
-  openTab,
-  pressButton,
-  setAppState,
-  signIn,
-  translateText,
-} from "./support/user-actions";
+import { openTab, pressButton, setAppState, signIn, translateText } from "./support/user-actions";
 
 type Client = ReturnType<typeof backend.createClient>;
 
@@ -53,24 +46,6 @@ test("check 9: phone A uploads a translation as soon as it is made", async () =>
   await translateText(STATION);
 
   await expectServerRecords(client, [{ sourceText: STATION, targetText: "स्टेशन कहाँ है?" }]);
-});
-
-test("check 11: both lists are empty after Delete my data", async () => {
-  await renderApp({ plan: "lifetime", history: [{ starred: true }] });
-  await openTab("History");
-  await expectRows([STATION]);
-
-  await pressButton("Settings");
-  await pressButton("Delete my data");
-  await enterText("Type DELETE to confirm", "DELETE");
-  await pressButton("Delete everything");
-  await pressButton("Continue");
-  await pressButton("Start translating");
-
-  await openTab("History");
-  expect(await screen.findByText("No translations yet")).toBeOnTheScreen();
-  await openTab("Phrasebook");
-  expect(await screen.findByText("Star a translation to keep it here.")).toBeOnTheScreen();
 });
 
 test("a synced tombstone deletes the scan's image", async () => {

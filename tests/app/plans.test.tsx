@@ -1,14 +1,23 @@
 import { act, screen } from "@testing-library/react-native";
 
 import { createFakeBilling } from "@/dev/fakeBilling";
+import { createFakePurchase, createFakeReceipt } from "@/dev/fakeReceipt";
 import { unavailableBilling } from "@/src/lib/services/billing";
 
 import { backend } from "./support/backend";
-import { interceptNextRequest, setOnline } from "./support/fake-network";
+import { interceptNextRequest, loseNextResponse, setOnline } from "./support/fake-network";
 import { renderApp } from "./support/render-app";
-import { enterText, pickOption, pressButton, setAppState, signIn } from "./support/user-actions";
+import {
+  enterText,
+  pickOption,
+  pressButton,
+  setAppState,
+  signIn,
+  translateText,
+} from "./support/user-actions";
 
 const HOUR_MS = 60 * 60 * 1000;
+const DAY_MS = 24 * HOUR_MS;
 
 async function openPaywall() {
   await pressButton("Situation: Casual");
@@ -98,6 +107,18 @@ describe("the paywall", () => {
     expect(await findMode("Medical")).toBeOnTheScreen();
   });
 
+  test("opens when the server refuses a mode that the cached plan allows", async () => {
+    const { userId } = await renderApp({ plan: "lifetime", settings: { mode: "business" } });
+    await translateText("How much is this?");
+    await screen.findByText("इसकी कीमत क्या है?");
+    await act(() => backend.grantPlan(userId, "free"));
+    loseNextResponse("/me");
+
+    await pressButton("Translate");
+
+    expect(await screen.findByRole("button", { name: /^Buy Yearly/ })).toBeOnTheScreen();
+  });
+
   test("says when there is nothing to restore", async () => {
     await renderApp({ plan: "free" });
     await openPaywall();
@@ -121,6 +142,24 @@ describe("a renewing subscription", () => {
     await renderSubscriber();
 
     expect(await screen.findByText(/^Pro Yearly · renews \d+ \w+ \d{4}$/)).toBeOnTheScreen();
+  });
+
+  test("keeps the saved mode when only the store knows of its renewal", async () => {
+    const purchase = createFakePurchase("monthly", new Date(Date.now() - 31 * DAY_MS));
+    const renewal = { ...purchase, purchasedAt: new Date().toISOString() };
+    const getEntitlement = () =>
+      Promise.resolve({ productId: renewal.productId, receipt: createFakeReceipt(renewal) });
+    await setOnline(false);
+    const { client } = await renderApp({
+      plan: "free",
+      settings: { mode: "travel" },
+      services: { billing: { ...unavailableBilling, getEntitlement } },
+    });
+    await client.post("/purchases", { productId: "monthly", receipt: createFakeReceipt(purchase) });
+
+    await setOnline(true);
+
+    expect(await findMode("Travel")).toBeOnTheScreen();
   });
 
   test("blocks deletion until it is cancelled", async () => {
@@ -165,6 +204,16 @@ describe("the cached plan", () => {
     await setOnline(true);
 
     expect(await findMode("Travel")).toBeOnTheScreen();
+  });
+
+  test("is Pro when the server says so, although the phone's clock is past its end", async () => {
+    jest.spyOn(Date, "now").mockImplementation(() => new Date().getTime() + 365 * DAY_MS);
+
+    await renderApp({ plan: "pro_monthly", settings: { mode: "business" } });
+    await translateText("How much is this?");
+
+    expect(await screen.findByText("इसकी कीमत क्या है?")).toBeOnTheScreen();
+    expect(await findMode("Business")).toBeOnTheScreen();
   });
 
   test("resets the saved mode on a confirmed downgrade", async () => {

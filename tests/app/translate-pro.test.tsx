@@ -1,9 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
+import * as Clipboard from "expo-clipboard";
 
 import { backend, CHAT_PATH, queueTranslation } from "./support/backend";
 import { sentRequests, setOnline } from "./support/fake-network";
 import { renderApp } from "./support/render-app";
-import { pressButton, translateText } from "./support/user-actions";
+import { pickOption, pressButton, translateText } from "./support/user-actions";
 
 async function translateInRestaurant() {
   const app = await renderApp({
@@ -70,6 +71,22 @@ describe("the explainer", () => {
     expect(await screen.findByText(/sounds like an order/)).toBeOnTheScreen();
   });
 
+  test("is requested again for a new home language", async () => {
+    await translateInRestaurant();
+    await pressButton("Explain");
+    await screen.findByText(/sounds like an order/);
+    await pressButton("Close");
+    await pressButton("Settings");
+    await pressButton("Home language: English");
+    await pickOption("Tamil, தமிழ்");
+    await pressButton("Back");
+
+    await pressButton("Explain");
+
+    await screen.findByRole("heading", { name: "Why this wording" });
+    expect(sentRequests.filter((request) => request === "POST /explain")).toHaveLength(2);
+  });
+
   test("saves a tapped alternative as a new translation, and shows it", async () => {
     const { database } = await translateInRestaurant();
     await pressButton("Explain");
@@ -98,6 +115,13 @@ describe("the explainer", () => {
 describe("a Medical result", () => {
   const TEXT = "I am allergic to penicillin. I take 500 mg of metformin.";
   const BACK_TRANSLATION = "I have an allergy to penicillin. I take 500 mg metformin.";
+
+  async function translateWithChangedDose() {
+    await renderInMedical();
+    queueTranslation("हर 6 घंटे में 25 ml दें।");
+    queueTranslation("हर 6 घंटे में 25 ml दें।");
+    await translateText("Give 2.5 ml every 6 hours");
+  }
 
   test("underlines the dose", async () => {
     await renderInMedical();
@@ -138,16 +162,31 @@ describe("a Medical result", () => {
     backTranslationRequest.release();
   });
 
-  test("states a changed number", async () => {
+  test("does not show a translation back that changed a number", async () => {
     await renderInMedical();
-    queueTranslation("हर 6 घंटे में 25 ml दें।");
-    queueTranslation("हर 6 घंटे में 25 ml दें।");
+    queueTranslation("हर 6 घंटे में 2.5 ml दें।");
+    queueTranslation("Give 25 ml every 6 hours.");
+    queueTranslation("Give 25 ml every 6 hours.");
 
     await translateText("Give 2.5 ml every 6 hours");
+
+    expect(await screen.findByText("Couldn't translate this back.")).toBeOnTheScreen();
+  });
+
+  test("states a changed number", async () => {
+    await translateWithChangedDose();
 
     expect(
       await screen.findByRole("alert", { name: /“2.5 ml” is not the same/ }),
     ).toBeOnTheScreen();
+  });
+
+  test("is copied with the warning of its changed number", async () => {
+    await translateWithChangedDose();
+
+    await pressButton("Copy");
+
+    expect(await Clipboard.getStringAsync()).toMatch(/^हर 6 घंटे में 25 ml दें।\n⚠ “2.5 ml” is not/);
   });
 
   test("states a lost allergy", async () => {

@@ -6,7 +6,7 @@ import { ResultCard } from "@/src/lib/components/translate/result-card";
 
 import { queueTranslation } from "./support/backend";
 import { renderApp } from "./support/render-app";
-import { enterText, pickOption, pressButton, translateText } from "./support/user-actions";
+import { enterText, openTab, pickOption, pressButton, translateText } from "./support/user-actions";
 
 // The real card, with its renders counted.
 jest.mock("@/src/lib/components/translate/result-card", () => ({
@@ -55,7 +55,7 @@ describe("a result", () => {
   test("is shared with its line breaks, as source → target (mode)", async () => {
     const share = jest
       .spyOn(Share, "share")
-      .mockResolvedValue({ action: "sharedAction", activityType: null });
+      .mockResolvedValue({ action: "sharedAction", activityType: undefined });
     await renderApp({ pair: { sourceLang: "en", targetLang: "hi" } });
     queueTranslation("चावल\nदाल\n\nकाउंटर पर पैसे दें");
     await translateText("Rice\nLentils\n\nPay at the counter");
@@ -124,60 +124,30 @@ describe("a result", () => {
   });
 });
 
-describe("the Free plan", () => {
-  test("check 1: allows the twentieth translation, then opens the paywall", async () => {
-    await renderApp({ usedCount: 19 });
+describe("opening a history item", () => {
+  async function openSavedItem() {
+    await openTab("History");
+    await pressButton(/^Two teas/);
+    await screen.findByDisplayValue("Two teas");
+  }
 
+  test("offers to bring back the untranslated draft that it replaces", async () => {
+    await renderApp({ history: [{ sourceText: "Two teas" }] });
+    await enterText("Text to translate", "My father takes 500 mg of metformin");
+    await openSavedItem();
+
+    await pressButton("Undo");
+
+    expect(screen.getByDisplayValue("My father takes 500 mg of metformin")).toBeOnTheScreen();
+  });
+
+  test("replaces a translated draft without a notice", async () => {
+    await renderApp({ history: [{ sourceText: "Two teas", targetText: "दो चाय" }] });
     await translateSample();
-    expect(screen.getByText("left today: 0")).toBeOnTheScreen();
 
-    await pressButton("Translate");
-    expect(await screen.findByText("You've used today's free translations.")).toBeOnTheScreen();
-  });
+    await openSavedItem();
 
-  test("opens the paywall when the server reports a spent quota", async () => {
-    const { client } = await renderApp({ usedCount: 19 });
-    await screen.findByText("left today: 1");
-    await client.post("/translate", {
-      text: "Hello",
-      sourceLang: "en",
-      targetLang: "hi",
-      mode: "casual",
-    });
-
-    await translateText("Where is the station?");
-
-    expect(await screen.findByRole("heading", { name: "Lehja Pro" })).toBeOnTheScreen();
-  });
-
-  test("check 3: a locked mode opens the paywall, and the mode stays Casual", async () => {
-    await renderApp();
-
-    await pressButton("Situation: Casual");
-    await pickOption("Medical, needs Pro");
-    expect(await screen.findByText("Medical is one of seven Pro situations.")).toBeOnTheScreen();
-
-    await pressButton("Close");
-    expect(await screen.findByRole("button", { name: "Situation: Casual" })).toBeOnTheScreen();
-  });
-
-  test("check 10: 600 pasted characters turn the counter red and disable Translate", async () => {
-    await renderApp();
-    await Clipboard.setStringAsync("a".repeat(600));
-
-    await pressButton("Paste");
-
-    expect(await screen.findByText("600 / 500")).toHaveStyle({ color: "#B42318" });
-    expect(screen.getByRole("button", { name: "Translate" })).toBeDisabled();
-    expect(screen.getByText("Pro allows up to 2,000")).toBeOnTheScreen();
-  });
-
-  test("counts code points, without the surrounding whitespace", async () => {
-    await renderApp();
-
-    await enterText("Text to translate", ` ${"🙏".repeat(500)}\n`);
-
-    expect(screen.getByText("500 / 500")).toBeOnTheScreen();
+    expect(screen.queryByRole("button", { name: "Undo" })).not.toBeOnTheScreen();
   });
 });
 
@@ -224,54 +194,5 @@ describe("languages", () => {
     await pickOption("Japanese, 日本語");
 
     expect(screen.getByRole("button", { name: "Translate to: Japanese" })).toBeOnTheScreen();
-  });
-
-  test("the speaker's gender from Settings reaches the model", async () => {
-    await renderApp();
-    await pressButton("Settings");
-    await pressButton("I speak as: Not set");
-    await pickOption("Woman");
-    await pressButton("Back");
-
-    await translateText("I don't eat meat or fish");
-
-    expect(await screen.findByText("मैं मांस या मछली नहीं खाती।")).toBeOnTheScreen();
-  });
-});
-
-describe("onboarding", () => {
-  test("makes Hindi the first target of an English speaker", async () => {
-    await renderApp({ settings: { isOnboarded: false } });
-
-    await pressButton("Continue");
-    await pressButton("Start translating");
-
-    expect(await screen.findByRole("button", { name: "Translate to: Hindi" })).toBeOnTheScreen();
-  });
-
-  test("makes English the first target of everyone else", async () => {
-    await renderApp({ settings: { isOnboarded: false } });
-
-    await pickOption("ગુજરાતી, Gujarati");
-    await pressButton("Continue");
-    await pressButton("Start translating");
-
-    expect(await screen.findByRole("button", { name: "Translate to: English" })).toBeOnTheScreen();
-  });
-
-  test("switches to a language as soon as it is picked", async () => {
-    await renderApp({ settings: { isOnboarded: false } });
-
-    await pickOption("हिन्दी, Hindi");
-
-    expect(await screen.findByRole("button", { name: "आगे बढ़ें" })).toBeOnTheScreen();
-  });
-
-  test("shows seven of the eight modes locked", async () => {
-    await renderApp({ settings: { isOnboarded: false } });
-
-    await pressButton("Continue");
-
-    expect(await screen.findAllByRole("radio", { name: /needs Pro/ })).toHaveLength(7);
   });
 });

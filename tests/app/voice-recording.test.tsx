@@ -28,7 +28,7 @@ describe("before recording", () => {
     await pressButton("Start speaking");
     await pressButton("Open Settings");
 
-    expect(screen.getByText(/allow the microphone in Settings/)).toBeOnTheScreen();
+    expect(screen.getByText(/allow the microphone in your phone's settings/)).toBeOnTheScreen();
     expect(jest.mocked(Linking).openSettings.mock.calls).toHaveLength(1);
     expect(await waitFor(app.getRemainingCount)).toBe(20);
   });

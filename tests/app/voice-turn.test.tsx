@@ -80,6 +80,19 @@ describe("a turn", () => {
     expect(await screen.findByLabelText("Text to translate")).toHaveDisplayValue(ENGLISH_TEXT);
   });
 
+  test("opens in Translate with the star that it got since", async () => {
+    await renderVoiceTab();
+    await speakTurn();
+    await waitForTurnEnd();
+    await pressButton(ENGLISH_TEXT);
+    await pressButton("Add to phrasebook");
+    await openTab("Voice");
+
+    await pressButton(ENGLISH_TEXT);
+
+    expect(await screen.findByRole("button", { name: "Remove from phrasebook" })).toBeOnTheScreen();
+  });
+
   test("opens in full screen", async () => {
     await renderVoiceTab();
     await speakTurn();

@@ -158,12 +158,13 @@ describe("with a record on both devices", () => {
 
   test("a pulled edit keeps the stored explanation", async () => {
     const explanation = { rationale: "Polite form", alternatives: [], culturalNotes: [] };
-    await saveExplanation(phone.database, phone.ownerId, record.id, explanation);
+    const key = { ownerId: phone.ownerId, translationId: record.id, homeLang: "en" };
+    await saveExplanation(phone.database, key, explanation);
     await editNote(tablet, "Platform 4");
 
     await syncInOrder(tablet, phone);
 
-    expect(await findExplanation(phone.database, phone.ownerId, record.id)).toEqual(explanation);
+    expect(await findExplanation(phone.database, key)).toEqual(explanation);
   });
 });
 

@@ -51,9 +51,10 @@ export const MIGRATIONS: readonly string[] = [
   CREATE TABLE explanations (
     ownerId TEXT NOT NULL,
     translationId TEXT NOT NULL,
+    homeLang TEXT NOT NULL,
     content TEXT NOT NULL,
     createdAt TEXT NOT NULL,
-    PRIMARY KEY (ownerId, translationId),
+    PRIMARY KEY (ownerId, translationId, homeLang),
     FOREIGN KEY (ownerId, translationId) REFERENCES translations ON UPDATE CASCADE ON DELETE CASCADE
   );
 

@@ -3,7 +3,7 @@ import { launchImageLibraryAsync } from "expo-image-picker";
 import { useTranslation } from "react-i18next";
 
 import { openPaywall } from "@/src/lib/navigation";
-import { selectRemainingCount } from "@/src/lib/store/account";
+import { selectIsQuotaSpent } from "@/src/lib/store/account";
 import { showToast } from "@/src/lib/toast";
 
 import { useAsyncAction } from "./use-async-action";
@@ -33,7 +33,7 @@ export function usePhotoSources(): PhotoSources {
   const { t } = useTranslation();
   const { scanImage } = useScanActions();
   const { isRunning, runAction } = useAsyncAction("get photo");
-  const isQuotaSpent = useAppSelector((state) => selectRemainingCount(state) === 0);
+  const isQuotaSpent = useAppSelector(selectIsQuotaSpent);
 
   function scanFromSource(getUri: () => Promise<string | undefined>): void {
     if (isQuotaSpent) {

@@ -5,7 +5,7 @@ import { useCallback } from "react";
 import { runInBackground } from "@/src/lib/log";
 import { openPaywall, openPaywallOnRefusal } from "@/src/lib/navigation";
 import { RECORDING_OPTIONS } from "@/src/lib/services/microphone";
-import { selectRemainingCount } from "@/src/lib/store/account";
+import { selectIsQuotaSpent } from "@/src/lib/store/account";
 import type { VoiceFailure } from "@/src/lib/store/voice";
 import {
   interruptTurn,
@@ -46,7 +46,7 @@ export function useStartTurn(): () => void {
   const dispatch = useAppDispatch();
   const runTurn = useRunTurn();
   const recorder = useAudioRecorder(RECORDING_OPTIONS);
-  const isQuotaSpent = useAppSelector((state) => selectRemainingCount(state) === 0);
+  const isQuotaSpent = useAppSelector(selectIsQuotaSpent);
 
   useFocusEffect(useCallback(() => () => dispatch(interruptTurn()), [dispatch]));
 

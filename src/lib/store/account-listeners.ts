@@ -1,33 +1,41 @@
-import { selectHasQuotaReset, selectIsSignedIn, signedOut } from "./account";
+import {
+  selectCacheAgeMs,
+  selectHasPeriodEnded,
+  selectHasQuotaReset,
+  selectIsQuotaSpent,
+  selectIsSignedIn,
+  signedOut,
+} from "./account";
 import { applyAccount, refreshAccount } from "./account-thunks";
-import { deviceStateChanged } from "./device";
-import { reportStorePurchase } from "./purchase-thunks";
+import { selectCanReachServer } from "./device";
+import { recheckPlan } from "./purchase-thunks";
 import { settingsChanged } from "./settings";
 import type { RootState, StartListening } from "./types";
 
-const REFRESH_INTERVAL_MS = 60 * 60 * 1000;
+const RECHECK_INTERVAL_MS = 60 * 60 * 1000;
 
-function canReachServer({ device }: RootState): boolean {
-  return device.isOnline && device.isInForeground;
+function selectIsRecheckDue(state: RootState): boolean {
+  return (
+    selectCacheAgeMs(state) >= RECHECK_INTERVAL_MS ||
+    selectHasPeriodEnded(state) ||
+    selectHasQuotaReset(state) ||
+    // A wrong clock misses the reset, and would keep the user from translating.
+    selectIsQuotaSpent(state)
+  );
 }
 
-function isRefreshDue(state: RootState): boolean {
+function shouldRecheckPlan(state: RootState, previousState: RootState): boolean {
+  const hasTimeChanged = state.device.currentTime !== previousState.device.currentTime;
   return (
-    selectHasQuotaReset(state) ||
-    state.device.currentTime - state.account.checkedAt >= REFRESH_INTERVAL_MS
+    selectCanReachServer(state) &&
+    (!selectCanReachServer(previousState) || (hasTimeChanged && selectIsRecheckDue(state)))
   );
 }
 
 export function addAccountListeners(startListening: StartListening): void {
   startListening({
-    predicate: (action, state, previousState) =>
-      deviceStateChanged.match(action) &&
-      canReachServer(state) &&
-      (!canReachServer(previousState) || isRefreshDue(state)),
-    effect: async (_action, { dispatch }) => {
-      await dispatch(refreshAccount());
-      await dispatch(reportStorePurchase());
-    },
+    predicate: (_action, state, previousState) => shouldRecheckPlan(state, previousState),
+    effect: (_action, { dispatch }) => dispatch(recheckPlan()),
   });
 
   startListening({
@@ -37,11 +45,13 @@ export function addAccountListeners(startListening: StartListening): void {
 
   startListening({
     actionCreator: settingsChanged,
-    effect: async (_action, { dispatch, getState, extra }) => {
-      const { settings, account } = getState();
+    effect: async (_action, listener) => {
+      const { dispatch, extra } = listener;
+      const state = listener.getState();
+      const { settings, account } = state;
       const isChanged =
         settings.homeLang !== account.user?.homeLang || settings.mode !== account.user.defaultMode;
-      if (selectIsSignedIn(getState()) && isChanged) {
+      if (selectIsSignedIn(state) && isChanged) {
         const preferences = { homeLang: settings.homeLang, defaultMode: settings.mode };
         await dispatch(applyAccount(await extra.api.updatePreferences(preferences)));
       }

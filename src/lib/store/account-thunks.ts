@@ -1,23 +1,24 @@
 import { FREE_MODE, type Account } from "@lehja/contract";
 
-import type { Failure } from "@/src/lib/api/request-error";
-import {
-  adoptGuestRecords,
-  adoptLostAccountRecords,
-  eraseOwnerRecords,
-} from "@/src/lib/data/owners";
+import { adoptGuestRecords, adoptLostAccountRecords } from "@/src/lib/data/owners";
 import { runInBackground } from "@/src/lib/log";
+import { hideToast } from "@/src/lib/toast";
 
-import {
-  accountReceived,
-  remainingCountReceived,
-  selectIsPro,
-  sessionExpired,
-  signedOut,
-} from "./account";
+import { accountReceived, selectIsPro, signedOut } from "./account";
+import { clearCaches } from "./cache-thunks";
 import { recordsChanged } from "./records";
 import { settingsChanged } from "./settings";
 import type { AppThunk } from "./types";
+
+/** Stops the user's tasks, and removes their content from the screens and the caches. */
+function clearUserState(): AppThunk<void> {
+  return (dispatch, _getState, { tasks }) => {
+    tasks.abortAllTasks();
+    hideToast();
+    dispatch(signedOut());
+    dispatch(clearCaches());
+  };
+}
 
 /** Stores an account from the server. A user who is new to the app's state adopts the guest's records. */
 export function applyAccount(account: Account): AppThunk {
@@ -35,8 +36,8 @@ export function applyAccount(account: Account): AppThunk {
       await adoptLostAccountRecords(database, previousUser.id, newUser.id);
     }
     if (previousUser !== null) {
-      // The previous user's session expired; clear what the screens still show of theirs.
-      dispatch(signedOut());
+      // The previous user's session expired without a sign-out.
+      dispatch(clearUserState());
     }
     dispatch(accountReceived({ account, checkedAt: Date.now() }));
     dispatch(settingsChanged({ mode: selectIsPro(getState()) ? newUser.defaultMode : FREE_MODE }));
@@ -65,10 +66,11 @@ export function signIn(email: string, code: string): AppThunk {
 
 /** Cancels all work in flight and returns to the guest state. */
 export function endSession(): AppThunk {
-  return async (dispatch, _getState, { session, tasks }) => {
-    tasks.abortAllTasks();
-    await session.replaceTokens(null);
-    dispatch(signedOut());
+  return async (dispatch, _getState, { session }) => {
+    // Both take effect at once, so no request is sent as a guest while the state still has the user.
+    const tokenDeletion = session.replaceTokens(null);
+    dispatch(clearUserState());
+    await tokenDeletion;
   };
 }
 
@@ -77,33 +79,5 @@ export function signOut(): AppThunk {
   return async (dispatch, _getState, { api }) => {
     runInBackground("revoke session", api.revokeSession());
     await dispatch(endSession());
-  };
-}
-
-/** Applies what a failed request reveals about the account. */
-export function applyRequestFailure({ code }: Failure): AppThunk {
-  return async (dispatch, getState, { database, session }) => {
-    const { user } = getState().account;
-    switch (code) {
-      case "quota_exceeded":
-        dispatch(remainingCountReceived(0));
-        await dispatch(refreshAccount());
-        break;
-      case "pro_required":
-      case "text_too_long":
-        await dispatch(refreshAccount());
-        break;
-      case "unauthorized":
-        dispatch(sessionExpired());
-        await session.replaceTokens(null);
-        break;
-      case "account_deleted":
-        await dispatch(endSession());
-        if (user) {
-          await eraseOwnerRecords(database, user.id);
-          dispatch(recordsChanged());
-        }
-        break;
-    }
   };
 }

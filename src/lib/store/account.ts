@@ -3,10 +3,11 @@ import {
   FREE_DAILY_QUOTA,
   FREE_ENTITLEMENT,
   getMaxLength,
-  isProEntitlement,
+  getProEndTime,
   remainingCountSchema,
   userSchema,
   type Account,
+  type Entitlement,
 } from "@lehja/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 import { z } from "zod";
@@ -53,6 +54,10 @@ export const accountSlice = createSlice({
     remainingCountReceived(state, action: PayloadAction<number | null>) {
       state.remainingCount = action.payload;
     },
+    /** The server refused a request that it would have served on Pro. */
+    proAccessDenied(state) {
+      state.entitlement = FREE_ENTITLEMENT;
+    },
     sessionExpired(state) {
       state.isSessionExpired = state.user !== null;
     },
@@ -60,8 +65,13 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { accountReceived, remainingCountReceived, sessionExpired, signedOut } =
-  accountSlice.actions;
+export const {
+  accountReceived,
+  remainingCountReceived,
+  proAccessDenied,
+  sessionExpired,
+  signedOut,
+} = accountSlice.actions;
 
 /** Returns the `ownerId` of the SQLite rows that the current user sees. */
 export function selectOwnerId(state: RootState): string {
@@ -72,17 +82,40 @@ export function selectIsSignedIn({ account }: RootState): boolean {
   return account.user !== null && !account.isSessionExpired;
 }
 
-export function selectIsEntitlementStale({ account, device }: RootState): boolean {
-  // The absolute value also expires the cache when the phone's clock is set back.
-  const cacheAgeMs = Math.abs(device.currentTime - account.checkedAt);
-  return account.entitlement.plan !== "lifetime" && cacheAgeMs >= ENTITLEMENT_CACHE_MS;
+/** Returns the time since `checkedAt`. It is also positive after the phone's clock is set back. */
+export function selectCacheAgeMs({ account, device }: RootState): number {
+  return Math.abs(device.currentTime - account.checkedAt);
+}
+
+export function selectIsEntitlementStale(state: RootState): boolean {
+  return (
+    state.account.entitlement.plan !== "lifetime" && selectCacheAgeMs(state) >= ENTITLEMENT_CACHE_MS
+  );
+}
+
+/**
+ * Returns true if `deadline`, a future time in the server's last answer, has passed. If the phone's
+ * clock was past it even then, that clock is ahead, and the answer stands.
+ */
+function hasDeadlinePassed({ account, device }: RootState, deadline: number): boolean {
+  return account.checkedAt < deadline && deadline <= device.currentTime;
+}
+
+/** Returns true if the server, by its own clock, reported `entitlement` as Pro. */
+export function isReportedAsPro({ plan, status }: Entitlement): boolean {
+  return plan !== "free" && status !== "expired";
+}
+
+export function selectHasPeriodEnded(state: RootState): boolean {
+  return hasDeadlinePassed(state, getProEndTime(state.account.entitlement));
 }
 
 export function selectIsPro(state: RootState): boolean {
   return (
     selectIsSignedIn(state) &&
-    !selectIsEntitlementStale(state) &&
-    isProEntitlement(state.account.entitlement, new Date(state.device.currentTime))
+    isReportedAsPro(state.account.entitlement) &&
+    !selectHasPeriodEnded(state) &&
+    !selectIsEntitlementStale(state)
   );
 }
 
@@ -90,10 +123,9 @@ export function selectMaxLength(state: RootState): number {
   return getMaxLength(selectIsPro(state));
 }
 
-export function selectHasQuotaReset({ account, device }: RootState): boolean {
-  const resetTime = account.resetsAt === null ? Infinity : Date.parse(account.resetsAt);
-  // A count that arrived after `resetTime` is current: the phone's clock is ahead of the server's.
-  return account.checkedAt < resetTime && resetTime <= device.currentTime;
+export function selectHasQuotaReset(state: RootState): boolean {
+  const { resetsAt } = state.account;
+  return resetsAt !== null && hasDeadlinePassed(state, Date.parse(resetsAt));
 }
 
 /** Returns today's remaining translations, or null on Pro and while the count is unknown. */
@@ -102,4 +134,8 @@ export function selectRemainingCount(state: RootState): number | null {
     return null;
   }
   return selectHasQuotaReset(state) ? FREE_DAILY_QUOTA : state.account.remainingCount;
+}
+
+export function selectIsQuotaSpent(state: RootState): boolean {
+  return selectRemainingCount(state) === 0;
 }

@@ -1,8 +1,3 @@
-import { findTranslation } from "@/src/lib/data/translations";
-
-import { selectOwnerId } from "./account";
-import { scanCleared } from "./camera";
-import { recordsChanged } from "./records";
 import type { StartListening } from "./types";
 
 export function addCameraListeners(startListening: StartListening): void {
@@ -14,26 +9,6 @@ export function addCameraListeners(startListening: StartListening): void {
       const { photo } = getOriginalState().camera;
       if (photo) {
         extra.fileStorage.deleteFile(photo.uri);
-      }
-    },
-  });
-
-  // Closes the shown scan when its history item is deleted.
-  startListening({
-    actionCreator: recordsChanged,
-    effect: async (_action, listenerApi) => {
-      const { result } = listenerApi.getState().camera;
-      if (result?.translationId === undefined) {
-        return;
-      }
-      const ownerId = selectOwnerId(listenerApi.getState());
-      const stored = await findTranslation(
-        listenerApi.extra.database,
-        ownerId,
-        result.translationId,
-      );
-      if (stored === null && listenerApi.getState().camera.result === result) {
-        listenerApi.dispatch(scanCleared());
       }
     },
   });

@@ -8,7 +8,7 @@ import type { Photo } from "@/src/lib/services/photo";
 import { signedOut } from "./account";
 
 /** `textOnly`: the history item was saved without its photo. `skipped`: nothing was translated. */
-export type SaveStatus = "saved" | "textOnly" | "failed" | "skipped";
+type SaveStatus = "saved" | "textOnly" | "failed" | "skipped";
 
 export type ScanResult = {
   scan: CameraScan;

@@ -1,5 +1,7 @@
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
+import type { RootState } from "./types";
+
 type DeviceState = {
   isOnline: boolean;
   /** False only in the background. A permission dialog or the app switcher leaves it true on iOS. */
@@ -24,3 +26,7 @@ export const deviceSlice = createSlice({
 });
 
 export const { deviceStateChanged } = deviceSlice.actions;
+
+export function selectCanReachServer({ device }: RootState): boolean {
+  return device.isOnline && device.isInForeground;
+}

@@ -14,21 +14,18 @@ export function loadExplanation(
   signal: AbortSignal,
 ): AppThunk<Promise<Explanation>> {
   return async (_dispatch, getState, { api, database }) => {
-    const ownerId = selectOwnerId(getState());
-    const stored = await findExplanation(database, ownerId, translation.id);
+    const { homeLang } = getState().settings;
+    const key = { ownerId: selectOwnerId(getState()), translationId: translation.id, homeLang };
+    const stored = await findExplanation(database, key);
     if (stored) {
       return stored;
     }
     const { sourceText, sourceLang, targetText, targetLang, mode } = translation;
-    const { homeLang } = getState().settings;
     const explanation = await api.explain(
       { sourceText, sourceLang, targetText, targetLang, mode, homeLang },
       signal,
     );
-    runInBackground(
-      "save explanation",
-      saveExplanation(database, ownerId, translation.id, explanation),
-    );
+    runInBackground("save explanation", saveExplanation(database, key, explanation));
     return explanation;
   };
 }

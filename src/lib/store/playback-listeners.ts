@@ -1,6 +1,5 @@
 import { isMismatchFlag } from "@lehja/contract";
 
-import { signedOut } from "./account";
 import { playUtterance, stopPlayback } from "./playback-thunks";
 import { translationSucceeded } from "./translation";
 import type { StartListening } from "./types";
@@ -8,10 +7,10 @@ import type { StartListening } from "./types";
 export function addPlaybackListeners(startListening: StartListening): void {
   startListening({
     actionCreator: translationSucceeded,
-    effect: async ({ payload }, store) => {
+    effect: async ({ payload }, listener) => {
       const { targetText, targetLang, flags } = payload.translation;
-      if (store.getState().settings.autoPlay && !flags.some(isMismatchFlag)) {
-        await store.dispatch(playUtterance({ text: targetText, language: targetLang }));
+      if (listener.getState().settings.autoPlay && !flags.some(isMismatchFlag)) {
+        await listener.dispatch(playUtterance({ text: targetText, language: targetLang }));
       }
     },
   });
@@ -21,10 +20,5 @@ export function addPlaybackListeners(startListening: StartListening): void {
     predicate: (_action, { device, playback }) =>
       !device.isInForeground && playback.utterance !== null,
     effect: (_action, { dispatch }) => dispatch(stopPlayback()),
-  });
-
-  startListening({
-    actionCreator: signedOut,
-    effect: (_action, { extra }) => extra.speechCache.clearAudio(),
   });
 }

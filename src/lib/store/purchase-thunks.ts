@@ -29,10 +29,21 @@ export function restorePurchase(): AppThunk<Promise<boolean>> {
 }
 
 /** Sends the store's current receipt, which tells the server of a renewal or a cancellation. */
-export function reportStorePurchase(): AppThunk {
+function reportStorePurchase(): AppThunk {
   return async (dispatch, getState, { billing }) => {
     if (selectIsSignedIn(getState())) {
       await dispatch(submitPurchase(await billing.getEntitlement()));
+    }
+  };
+}
+
+/** Refreshes the account. The receipt goes first, or a renewal would look like a downgrade. */
+export function recheckPlan(): AppThunk {
+  return async (dispatch) => {
+    try {
+      await dispatch(reportStorePurchase());
+    } finally {
+      await dispatch(refreshAccount());
     }
   };
 }

@@ -2,7 +2,6 @@ import type { Translation } from "@lehja/contract";
 import { createSlice } from "@reduxjs/toolkit";
 import { randomUUID } from "expo-crypto";
 
-import { deleteOrphanImages } from "@/src/lib/data/orphan-images";
 import {
   insertTranslation,
   updateTranslation,
@@ -11,7 +10,7 @@ import {
 import { recordError } from "@/src/lib/log";
 
 import { selectOwnerId } from "./account";
-import type { AppThunk, StartListening } from "./types";
+import type { AppThunk } from "./types";
 
 /** The records live in SQLite. Views query again when `revision` changes. */
 export const recordsSlice = createSlice({
@@ -62,12 +61,4 @@ export function editTranslation(id: string, changes: TranslationChanges): AppThu
     await updateTranslation(database, selectOwnerId(getState()), id, changes, new Date());
     dispatch(recordsChanged());
   };
-}
-
-export function addRecordListeners(startListening: StartListening): void {
-  // One rule covers every path that deletes a scan's history item.
-  startListening({
-    actionCreator: recordsChanged,
-    effect: (_action, { extra }) => deleteOrphanImages(extra.database, extra.imageStorage),
-  });
 }

@@ -1,7 +1,6 @@
 import {
   allergenSchema,
   FREE_MODE,
-  isProEntitlement,
   languageTagSchema,
   modeSchema,
   speakerGenderSchema,
@@ -15,7 +14,7 @@ import { z } from "zod";
 import { APP_LANGUAGES, toAppLanguage } from "@/locales";
 import { getDeviceLanguage } from "@/src/lib/text/device-language";
 
-import { accountReceived, selectIsPro, signedOut } from "./account";
+import { accountReceived, isReportedAsPro, selectIsPro, signedOut } from "./account";
 import type { RootState } from "./types";
 
 export const THEME_SETTINGS = ["system", "light", "dark"] as const;
@@ -62,10 +61,9 @@ export const settingsSlice = createSlice({
   },
   extraReducers: (builder) => {
     builder
-      .addCase(accountReceived, (state, { payload: { account, checkedAt } }) => {
-        const isConfirmedFree =
-          account.user !== null && !isProEntitlement(account.entitlement, new Date(checkedAt));
-        if (isConfirmedFree) {
+      .addCase(accountReceived, (state, { payload: { account } }) => {
+        // An expired session gets a guest's account, which says nothing about the user's plan.
+        if (account.user !== null && !isReportedAsPro(account.entitlement)) {
           state.mode = FREE_MODE;
         }
       })

@@ -4,6 +4,7 @@ import { syncRecords } from "@/src/lib/data/sync-client";
 import { recordError } from "@/src/lib/log";
 
 import { selectIsPro, selectOwnerId } from "./account";
+import { selectCanReachServer } from "./device";
 import { recordsChanged } from "./records";
 import { syncAttempted, syncRequested } from "./sync";
 import type { AppThunk, RootState, StartListening } from "./types";
@@ -15,8 +16,7 @@ const MAX_RETRY_DELAY_MS = 30_000;
 
 /** Returns the id of the user whose records can sync now, or null while sync is paused. */
 function selectSyncOwnerId(state: RootState): string | null {
-  const { isOnline, isInForeground } = state.device;
-  return isOnline && isInForeground && selectIsPro(state) ? selectOwnerId(state) : null;
+  return selectCanReachServer(state) && selectIsPro(state) ? selectOwnerId(state) : null;
 }
 
 function getDelayMs(failureCount: number): number {

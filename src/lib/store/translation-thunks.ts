@@ -1,13 +1,17 @@
-import { DETECT, getBaseTag, isSafetyMode, type Translation } from "@lehja/contract";
+import {
+  DETECT,
+  getBaseTag,
+  isMismatchFlag,
+  isSafetyMode,
+  type Translation,
+} from "@lehja/contract";
 import { randomUUID } from "expo-crypto";
 
 import { toFailure, type Failure } from "@/src/lib/api/request-error";
-import { findTranslation } from "@/src/lib/data/translations";
 
-import { selectOwnerId } from "./account";
-import { draftChanged } from "./draft";
+import { replaceDraft } from "./draft-thunks";
 import { pairChanged } from "./languages";
-import { recordsChanged, type TranslationResult } from "./records";
+import type { TranslationResult } from "./records";
 import {
   backTranslationChanged,
   resultChanged,
@@ -17,7 +21,7 @@ import {
   translationSucceeded,
 } from "./translation";
 import { requestTranslation } from "./translation-request";
-import type { AppThunk, StartListening } from "./types";
+import type { AppThunk } from "./types";
 
 /** A translation and its back-translation share one task, so that a new result cancels both. */
 const TASK_NAME = "translation";
@@ -37,7 +41,7 @@ export function requestBackTranslation(): AppThunk {
     const targetLang = getBaseTag(translation.sourceLang);
     dispatch(backTranslationChanged({ status: "loading" }));
     try {
-      const { targetText } = await api.translate(
+      const { targetText, flags } = await api.translate(
         {
           text: translation.targetText,
           sourceLang: translation.targetLang,
@@ -50,7 +54,13 @@ export function requestBackTranslation(): AppThunk {
         },
         { idempotencyKey: randomUUID(), signal },
       );
-      dispatch(backTranslationChanged({ status: "done", text: targetText }));
+      // With a changed number or a lost allergy, it would misreport what the result says.
+      const hasMismatch = flags.some(isMismatchFlag);
+      dispatch(
+        backTranslationChanged(
+          hasMismatch ? { status: "failed" } : { status: "done", text: targetText },
+        ),
+      );
     } catch {
       if (!signal.aborted) {
         dispatch(backTranslationChanged({ status: "failed" }));
@@ -108,7 +118,7 @@ export function showResult(result: TranslationResult): AppThunk<void> {
 export function reopenTranslation(translation: Translation): AppThunk<void> {
   return (dispatch) => {
     const { sourceText, sourceLang, targetLang, detected } = translation;
-    dispatch(draftChanged(sourceText));
+    dispatch(replaceDraft(sourceText));
     dispatch(
       pairChanged({
         name: "text",
@@ -117,28 +127,4 @@ export function reopenTranslation(translation: Translation): AppThunk<void> {
     );
     dispatch(showResult({ translation, isSaved: true }));
   };
-}
-
-export function addTranslationListeners(startListening: StartListening): void {
-  // Keeps the shown result equal to its row when it is starred, deleted or synced elsewhere.
-  startListening({
-    actionCreator: recordsChanged,
-    effect: async (_action, { dispatch, getState, extra }) => {
-      const { result } = getState().translation;
-      if (!result?.isSaved) {
-        return;
-      }
-      const stored = await findTranslation(
-        extra.database,
-        selectOwnerId(getState()),
-        result.translation.id,
-      );
-      const shown = getState().translation.result?.translation;
-      if (shown?.id === result.translation.id && shown.updatedAt !== stored?.updatedAt) {
-        dispatch(
-          stored ? resultChanged({ translation: stored, isSaved: true }) : translationCleared(),
-        );
-      }
-    },
-  });
 }

@@ -9,7 +9,7 @@ import {
   requestMicrophonePermission,
 } from "@/src/lib/services/microphone";
 
-import { draftChanged } from "./draft";
+import { replaceDraft } from "./draft-thunks";
 import { pairChanged, swapPair, type LanguagePair } from "./languages";
 import { speakUtterance, stopPlayback } from "./playback-thunks";
 import { requestTranslation } from "./translation-request";
@@ -176,8 +176,8 @@ export function moveTranscriptToDraft(): AppThunk<void> {
     const { transcript } = getState().voice;
     if (transcript) {
       dispatch(cancelTurn());
+      dispatch(replaceDraft(transcript.text));
       dispatch(clearTranslation());
-      dispatch(draftChanged(transcript.text));
     }
   };
 }

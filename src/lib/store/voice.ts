@@ -1,4 +1,9 @@
-import { canTranscribeLanguage, DETECT, type TranscribeResponse } from "@lehja/contract";
+import {
+  canTranscribeLanguage,
+  DETECT,
+  type TranscribeResponse,
+  type Translation,
+} from "@lehja/contract";
 import { createSlice, type PayloadAction } from "@reduxjs/toolkit";
 
 import type { Failure } from "@/src/lib/api/request-error";
@@ -102,6 +107,12 @@ export const voiceSlice = createSlice({
       state.failure = action.payload;
     },
     turnCancelled: (state) => ({ ...state, ...NO_CURRENT_TURN }),
+    turnEdited(state, { payload }: PayloadAction<Translation>) {
+      const turn = state.turns.find(({ translation }) => translation.id === payload.id);
+      if (turn) {
+        turn.translation = payload;
+      }
+    },
     /** The payload is the id of the turn's translation. */
     turnDeleted(state, action: PayloadAction<string>) {
       state.turns = state.turns.filter(({ translation }) => translation.id !== action.payload);
@@ -132,6 +143,7 @@ export const {
   speechEnded,
   turnFailed,
   turnCancelled,
+  turnEdited,
   turnDeleted,
   turnsCleared,
   conversationToggled,
