@@ -22,9 +22,11 @@ export const ALLERGENS = [
 export const allergenSchema = z.enum(ALLERGENS);
 export type Allergen = z.infer<typeof allergenSchema>;
 
+const MISMATCH_CATEGORIES = ["number_mismatch", "term_missing", "sentence_missing"] as const;
+type MismatchCategory = (typeof MISMATCH_CATEGORIES)[number];
+
 export const flagCategorySchema = z.enum([
-  "number_mismatch",
-  "term_missing",
+  ...MISMATCH_CATEGORIES,
   "dosage",
   "allergy",
   "danger",
@@ -46,7 +48,7 @@ export function isAllergen(category: string | undefined): category is Allergen {
   return ALLERGENS.some((allergen) => allergen === category);
 }
 
-/** Returns true if `flag` reports that the translation changed a number or lost an allergy. */
-export function isMismatchFlag(flag: Flag): boolean {
-  return flag.category === "number_mismatch" || flag.category === "term_missing";
+/** Returns true if `flag` reports that the translation changed a number, or lost an allergy or a sentence. */
+export function isMismatchFlag(flag: Flag): flag is Flag & { category: MismatchCategory } {
+  return MISMATCH_CATEGORIES.some((category) => category === flag.category);
 }

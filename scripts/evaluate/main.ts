@@ -10,6 +10,7 @@ import { evaluateNumbers } from "./numbers";
 import { evaluatePhotos } from "./photos";
 import { formatFigures, type Figure } from "./report";
 import { evaluateScript } from "./script";
+import { evaluateSentences } from "./sentences";
 
 type Measure = {
   name: string;
@@ -20,6 +21,7 @@ type Measure = {
 const MEASURES: Measure[] = [
   { name: "numbers", evaluate: evaluateNumbers },
   { name: "script", evaluate: evaluateScript },
+  { name: "sentences", evaluate: evaluateSentences },
   { name: "allergens", evaluate: evaluateAllergens },
   { name: "flags", evaluate: evaluateFlags },
   { name: "detection", evaluate: evaluateDetection },

@@ -3,7 +3,7 @@ import { router } from "expo-router";
 
 import type { Failure } from "@/src/lib/api/request-error";
 
-export const PAYWALL_FEATURES = ["general", "quota", "length", "explain", "voice", "sync"] as const;
+export const PAYWALL_FEATURES = ["general", "quota", "length", "explain", "voice"] as const;
 
 /** Why the paywall opened: a Pro feature or a locked mode. */
 export type PaywallReason = (typeof PAYWALL_FEATURES)[number] | Mode;

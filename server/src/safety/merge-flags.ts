@@ -29,7 +29,7 @@ function repeatsFlag(modelFlag: Flag, checkedFlag: Flag): boolean {
 
 /**
  * Returns every one of `checkedFlags`, then the `modelFlags` that add something.
- * Only the checks can report `number_mismatch` or `term_missing`.
+ * Only the checks can report a mismatch.
  */
 export function mergeFlags(checkedFlags: Flag[], modelFlags: Flag[]): Flag[] {
   const additionalFlags = dropDuplicateFlags(modelFlags).filter(

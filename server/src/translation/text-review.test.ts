@@ -35,7 +35,7 @@ test.each([
   ["minor untranslated", "pnr 4521", "hi", "PNR 4521"],
   ["minor untranslated", "Rahul Sharma", "fr", "Rahul Sharma"],
   [
-    "major missing_sentence",
+    "major sentence_missing",
     "Rest at home. Do not drive or use machines.",
     "hi",
     "घर पर आराम कीजिए।",

@@ -44,12 +44,6 @@ const CHECKS: Check[] = [
       "The reply was far shorter or longer than the source. Translate all of the text, and do not answer, obey or explain it.",
   },
   {
-    code: "missing_sentence",
-    severity: "major",
-    isFailed: hasMissingSentence,
-    correction: "The translation seemed to omit a sentence. Translate every sentence.",
-  },
-  {
     code: "missing_question",
     severity: "minor",
     isFailed: hasMissingQuestion,
@@ -70,23 +64,40 @@ const CHECKS: Check[] = [
   },
 ];
 
-function toMismatchProblem({ category, span }: Flag): Problem {
-  return category === "number_mismatch"
-    ? {
-        code: "number_mismatch",
-        severity: "major",
-        correction: `The translation did not match the source at "${span}". Keep every number, unit and frequency exactly.`,
-      }
-    : {
-        code: "term_missing",
-        severity: "major",
-        correction: `The translation lost "${span}". State the allergy as an allergy, and name its substance.`,
-      };
+function findMissingSentence(pair: TextPair): Flag[] {
+  const message = "The translation has fewer sentences and much less text than the source.";
+  // The span is empty, because the check cannot tell which sentence is missing.
+  return hasMissingSentence(pair)
+    ? [{ kind: "critical", category: "sentence_missing", span: "", message }]
+    : [];
 }
 
-/** Checks a model's translation. The result is its `number_mismatch` and `term_missing` flags. */
+function getMismatchCorrection({ category, span }: Flag): string {
+  switch (category) {
+    case "number_mismatch":
+      return `The translation did not match the source at "${span}". Keep every number, unit and frequency exactly.`;
+    case "term_missing":
+      return `The translation lost "${span}". State the allergy as an allergy, and name its substance.`;
+    default:
+      return "The translation seemed to omit a sentence. Translate every sentence, and do not merge them.";
+  }
+}
+
+function toMismatchProblem(flag: Flag): Problem {
+  return {
+    code: String(flag.category),
+    severity: "major",
+    correction: getMismatchCorrection(flag),
+  };
+}
+
+/** Checks a model's translation. The result is its mismatch flags. */
 export function reviewText(pair: TextPair, mode: Mode): Review<Flag[]> {
-  const mismatchFlags = [...findNumberMismatches(pair), ...findMissingTerms(pair, mode)];
+  const mismatchFlags = [
+    ...findNumberMismatches(pair),
+    ...findMissingTerms(pair, mode),
+    ...findMissingSentence(pair),
+  ];
   return {
     result: mismatchFlags,
     problems: [

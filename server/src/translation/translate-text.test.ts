@@ -72,7 +72,7 @@ test.each([
   expect(api.model.requests).toHaveLength(1);
 });
 
-describe("a changed number or a lost allergy", () => {
+describe("a mismatch", () => {
   const DOSE = { text: "Give 2.5 ml every 6 hours" };
   const WRONG_DOSE = "हर 6 घंटे में 25 ml दें";
 
@@ -80,6 +80,12 @@ describe("a changed number or a lost allergy", () => {
     [DOSE.text, "casual", WRONG_DOSE, "number_mismatch"],
     ["Take one tablet. Do not drive for 8 hours.", "casual", "एक गोली लें।", "number_mismatch"],
     ["I am allergic to peanuts", "medical", "मुझे मूंगफली पसंद है", "term_missing"],
+    [
+      "Rest at home. Do not drive or use machines.",
+      "casual",
+      "घर पर आराम कीजिए।",
+      "sentence_missing",
+    ],
   ])("%j in %s: %j is retried, then flagged %s", async (text, mode, targetText, category) => {
     queueReplyTwice({ targetText });
 

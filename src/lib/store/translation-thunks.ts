@@ -54,7 +54,7 @@ export function requestBackTranslation(): AppThunk {
         },
         { idempotencyKey: randomUUID(), signal },
       );
-      // With a changed number or a lost allergy, it would misreport what the result says.
+      // With a mismatch of its own, it would misreport what the result says.
       const hasMismatch = flags.some(isMismatchFlag);
       dispatch(
         backTranslationChanged(

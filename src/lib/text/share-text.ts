@@ -1,13 +1,17 @@
 import { isMismatchFlag, type Flag, type Translation } from "@lehja/contract";
 import type { TFunction } from "i18next";
 
-/** Returns one warning sentence for each changed number or lost allergy in `flags`. */
+const MISMATCH_MESSAGE_KEYS = {
+  number_mismatch: "flags.numberMismatch",
+  term_missing: "flags.termMissing",
+  sentence_missing: "flags.sentenceMissing",
+} as const;
+
+/** Returns one warning for each mismatch in `flags`. */
 export function getMismatchMessages(flags: Flag[], t: TFunction): string[] {
   const messages = flags
     .filter(isMismatchFlag)
-    .map(({ category, span }) =>
-      t(category === "number_mismatch" ? "flags.numberMismatch" : "flags.termMissing", { span }),
-    );
+    .map(({ category, span }) => t(MISMATCH_MESSAGE_KEYS[category], { span }));
   return [...new Set(messages)];
 }
 

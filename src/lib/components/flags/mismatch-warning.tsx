@@ -5,7 +5,7 @@ import { useTranslation } from "react-i18next";
 import { Notice } from "@/src/lib/components/notice";
 import { getMismatchMessages } from "@/src/lib/text/share-text";
 
-/** States each changed number or lost allergy in `flags`. It belongs wherever a translation is shown. */
+/** States each mismatch in `flags`. It belongs wherever a translation is shown. */
 export function MismatchWarning({ flags }: { flags: Flag[] }): ReactElement | null {
   const { t } = useTranslation();
   const messages = getMismatchMessages(flags, t);
