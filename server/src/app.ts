@@ -38,6 +38,11 @@ export function buildApp(dependencies: Dependencies): App {
   app.setNotFoundHandler(() => {
     throw new ApiError("not_found", "no route matches the method and path");
   });
+  app.addHook("onRequest", (_request, reply, done) => {
+    // Without it, iOS keeps responses, and the email address in them, in its disk cache.
+    reply.header("Cache-Control", "no-store");
+    done();
+  });
   app.addHook("onResponse", async (request, reply) => {
     const { method, routeOptions } = request;
     const durationMs = Math.round(reply.elapsedTime);
