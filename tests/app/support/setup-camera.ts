@@ -1,5 +1,3 @@
-import "./setup-sheet";
-
 import * as mockCamera from "./fake-camera";
 
 jest.mock("expo-camera", () => mockCamera.expoCameraMock);

@@ -1,6 +1,8 @@
+import "./setup-cleanup";
 import "@shopify/flash-list/jestSetup";
 import "./setup-audio";
 import "./setup-camera";
+import "./setup-sheet";
 
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { configure } from "@testing-library/react-native";
@@ -24,8 +26,6 @@ jest.mock(
 jest.mock("@react-native-async-storage/async-storage", () =>
   jest.requireActual<object>("@react-native-async-storage/async-storage/jest/async-storage-mock"),
 );
-// The real sheet never closes without a layout pass. The Chromium smoke test covers it.
-jest.mock("@gorhom/bottom-sheet", () => jest.requireActual<object>("@gorhom/bottom-sheet/mock"));
 jest.mock("expo-crypto", () => jest.requireActual<object>("node:crypto"));
 jest.mock(
   "expo-network",
