@@ -19,7 +19,7 @@ const isBrowser = Platform.OS === "web";
 
 /** The dev API runs on the machine that serves this bundle. */
 function getApiUrl(): string {
-  const configuredUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+  const configuredUrl = process.env.EXPO_PUBLIC_API_URL;
   return configuredUrl ?? `http://${location.hostname}:${API_PORT}`;
 }
 

@@ -4,7 +4,7 @@ import { createPhoneServices } from "@/src/lib/services/phone-services";
 
 import { AppRoot } from "./app-root";
 
-const apiUrl = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 if (!apiUrl) {
   throw new Error("EXPO_PUBLIC_API_URL was not set when the app was built");
 }

@@ -2,10 +2,14 @@ import { createInstance } from "i18next";
 
 import { LOCALES, type AppLanguage } from "../../locales";
 import type { Display, Preview } from "../../tests/browser/preview";
-import type { Scene } from "./scene";
+import { ANIMATION_DURATION_MS, type Scene } from "./scene";
 
-/** Lets sheets and screen transitions finish. */
-const ANIMATION_DURATION_MS = 600;
+// A phone draws no focus ring. Chromium on Linux can fall back to a font with only some Tamil letters,
+// so a name in react-native-web's font stack is pointed at the full one.
+const PHONE_STYLES = `
+  * { outline: none }
+  @font-face { font-family: "Segoe UI"; src: local("NotoSansTamil-Regular"); unicode-range: U+0B80-0BFF }
+`;
 
 type Output = { colorScheme: "light" | "dark"; path: string };
 type CaptureOptions = Display & { appLang: AppLanguage; outputs: Output[] };
@@ -28,8 +32,7 @@ export async function captureScene(
   page.on("pageerror", (error) => console.error(`${scene.name}: ${error.message}`));
 
   try {
-    // A phone draws no focus ring around a text field.
-    await page.addStyleTag({ content: "* { outline: none }" });
+    await page.addStyleTag({ content: PHONE_STYLES });
     await page.getByRole("button").first().waitFor();
     await scene.prepare?.({
       page,

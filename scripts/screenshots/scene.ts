@@ -5,6 +5,9 @@ import type { Installation } from "../../tests/browser/preview";
 import type { TestApi } from "../../tests/support/test-api";
 import type { TestClient } from "../../tests/support/test-client";
 
+/** Lets sheets and screen transitions finish. */
+export const ANIMATION_DURATION_MS = 600;
+
 export type SceneContext = {
   page: Page;
   api: TestApi;

@@ -6,11 +6,11 @@ import { chromium } from "playwright-core";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findExecutable(): string {
-  const directories = String(process.env.PATH).split(path.delimiter);
+  const directories = (process.env.PATH ?? "").split(path.delimiter);
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  const executablePath = [String(process.env.CHROMIUM_PATH ?? ""), ...candidates].find(existsSync);
+  const executablePath = [process.env.CHROMIUM_PATH ?? "", ...candidates].find(existsSync);
   if (executablePath === undefined) {
     throw new Error(
       `none of ${EXECUTABLE_NAMES.join(", ")} is on PATH; install Chromium or set CHROMIUM_PATH`,

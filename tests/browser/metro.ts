@@ -17,7 +17,7 @@ async function findFreePort() {
 /** Starts Metro for the dev entry. With PREVIEW_URL set, it uses the Metro that runs there instead. */
 export async function startMetro(): Promise<Metro> {
   if (process.env.PREVIEW_URL) {
-    return { url: String(process.env.PREVIEW_URL), stop: () => undefined };
+    return { url: process.env.PREVIEW_URL, stop: () => undefined };
   }
   const port = await findFreePort();
   const url = `http://localhost:${port}`;

@@ -1,12 +1,13 @@
-import type { Scene, SceneContext } from "../scene";
+import { ANIMATION_DURATION_MS, type Scene, type SceneContext } from "../scene";
 
 const ALLERGIC_TRAVELLER: Omit<Scene, "name"> = {
   pair: { sourceLang: "detect", targetLang: "ja" },
   settings: { allergies: ["peanuts"] },
 };
 
-function openPhrases({ t, pressControl }: SceneContext): Promise<void> {
-  return pressControl("button", t("emergency.title"));
+async function openPhrases({ page, t, pressControl }: SceneContext): Promise<void> {
+  await pressControl("button", t("emergency.title"));
+  await page.getByRole("heading", { name: t("emergency.title") }).waitFor();
 }
 
 async function pressScreenButton(context: SceneContext, name: string | RegExp): Promise<void> {
@@ -28,6 +29,8 @@ async function openCountries(context: SceneContext): Promise<void> {
 
 async function searchCountries(context: SceneContext, query: string): Promise<void> {
   await openCountries(context);
+  // A click while the sheet is still opening makes the browser scroll its container.
+  await context.page.waitForTimeout(ANIMATION_DURATION_MS);
   await context.pressControl("searchbox", context.t("emergency.searchCountries"));
   await context.page.keyboard.insertText(query);
 }

@@ -42,8 +42,6 @@ export const TRANSLATE_SCENES: Scene[] = [
     ...MEDICAL,
     async prepare(context) {
       const reply = {
-        detectedLang: "en",
-        confidence: 100,
         targetText: "हर 6 घंटे में 25 ml दें।",
         pronunciation: "har 6 ghante mein 25 ml dein",
         flags: [],
@@ -51,12 +49,20 @@ export const TRANSLATE_SCENES: Scene[] = [
       context.api.model.queueChatReply(reply);
       context.api.model.queueChatReply(reply);
       context.api.model.queueChatReply({
-        ...reply,
-        detectedLang: "hi",
         targetText: "Give 25 ml every 6 hours.",
       });
       await translateText(context, "Give 2.5 ml every 6 hours");
       await context.pressControl("button", new RegExp(`^${context.t("flags.categories.dosage")}`));
+    },
+  },
+  {
+    name: "translate-long",
+    ...MEDICAL,
+    pair: { sourceLang: "en", targetLang: "ta" },
+    prepare(context) {
+      const sentences = "எனக்கு பென்சிலின் ஒவ்வாமை உள்ளது. நான் 500 mg மெட்ஃபார்மின் எடுத்துக்கொள்கிறேன். ";
+      context.api.model.queueChatReply({ targetText: sentences.repeat(30) });
+      return translateText(context, `${MEDICAL_TEXT} `.repeat(30));
     },
   },
   {

@@ -1,11 +1,12 @@
-import { useState, type ReactElement } from "react";
+import { useRef, useState, type ComponentRef, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
 
+import { SessionExpiredNotice } from "@/src/lib/components/account/session-expired-notice";
 import { HistorySuggestions } from "@/src/lib/components/history/history-suggestions";
 import { LanguageBar } from "@/src/lib/components/languages/language-bar";
 import { OfflineNotice } from "@/src/lib/components/offline-notice";
 import { ScreenContainer } from "@/src/lib/components/screen-container";
 import { ScreenScrollView } from "@/src/lib/components/screen-scroll-view";
-import { SessionExpiredNotice } from "@/src/lib/components/account/session-expired-notice";
 import { DraftInput } from "@/src/lib/components/translate/draft-input";
 import { ResultArea } from "@/src/lib/components/translate/result-area";
 import { TranslateButton } from "@/src/lib/components/translate/translate-button";
@@ -21,6 +22,7 @@ export default function TranslateScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const pair = useAppSelector((state) => state.languages.text);
   const detectedLang = useAppSelector((state) => state.translation.result?.translation.sourceLang);
+  const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [inputHeight, setInputHeight] = useState(MAX_INPUT_HEIGHT);
 
   return (
@@ -32,6 +34,7 @@ export default function TranslateScreen(): ReactElement {
         onChange={(changedPair) => dispatch(pairChanged({ name: "text", pair: changedPair }))}
       />
       <ScreenScrollView
+        ref={scrollViewRef}
         onLayout={({ nativeEvent: { layout } }) =>
           setInputHeight(Math.min(MAX_INPUT_HEIGHT, layout.height - CONTROLS_HEIGHT))
         }
@@ -39,7 +42,7 @@ export default function TranslateScreen(): ReactElement {
         <DraftInput maxHeight={inputHeight} />
         <TranslateButton />
         <HistorySuggestions />
-        <ResultArea />
+        <ResultArea onResultShown={(offsetY) => scrollViewRef.current?.scrollTo({ y: offsetY })} />
         <OfflineNotice />
         <SessionExpiredNotice />
       </ScreenScrollView>

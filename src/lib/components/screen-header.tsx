@@ -35,5 +35,5 @@ export function SettingsButton(): ReactElement {
 
 const styles = StyleSheet.create({
   header: { flexDirection: "row", alignItems: "center", minHeight: 56, paddingHorizontal: 4 },
-  title: { flex: 1, paddingHorizontal: 10 },
+  title: { flex: 1, paddingHorizontal: 10, paddingVertical: 6 },
 });

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { ScrollView, StyleSheet, View, type ScrollViewProps, type ViewProps } from "react-native";
+import type { ComponentProps, ReactElement } from "react";
+import { ScrollView, StyleSheet, View, type ViewProps } from "react-native";
 
 import { SCREEN_PADDING, SECTION_GAP } from "@/src/lib/theme";
 
@@ -7,7 +7,7 @@ import { SCREEN_PADDING, SECTION_GAP } from "@/src/lib/theme";
 export function ScreenScrollView({
   contentContainerStyle,
   ...props
-}: ScrollViewProps): ReactElement {
+}: ComponentProps<typeof ScrollView>): ReactElement {
   return (
     <ScrollView
       keyboardShouldPersistTaps="handled"

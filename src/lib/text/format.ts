@@ -17,8 +17,9 @@ export function formatDate(time: string, appLang: string): string {
   return toLatinDigits(new Date(time).toLocaleDateString(`${appLang}-IN`, options));
 }
 
-/** Formats the ISO 8601 `time` as a local time of day, such as "6:42 pm". */
+/** Formats the ISO 8601 `time` as a local time of day, such as "6:42 pm", that does not wrap. */
 export function formatTime(time: string, appLang: string): string {
   const options = { hour: "numeric", minute: "2-digit" } as const;
-  return toLatinDigits(new Date(time).toLocaleTimeString(`${appLang}-IN`, options));
+  const text = new Date(time).toLocaleTimeString(`${appLang}-IN`, options);
+  return toLatinDigits(text).replaceAll(" ", "\u00A0");
 }

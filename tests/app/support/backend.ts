@@ -7,11 +7,5 @@ export const CHAT_PATH = "/v1/chat/completions";
 
 /** Makes the model answer its next translation request with `targetText`. */
 export function queueTranslation(targetText: string) {
-  backend.model.queueChatReply({
-    detectedLang: "en",
-    confidence: 100,
-    targetText,
-    pronunciation: "",
-    flags: [],
-  });
+  backend.model.queueChatReply({ targetText });
 }

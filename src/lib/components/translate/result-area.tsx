@@ -1,6 +1,7 @@
 import { sanitizeText } from "@lehja/contract";
-import type { ReactElement } from "react";
+import { useRef, type PropsWithChildren, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
+import { View, type LayoutChangeEvent } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
@@ -24,7 +25,26 @@ function StaleSourceLabel({ sourceText }: { sourceText: string }): ReactElement 
   );
 }
 
-export function ResultArea(): ReactElement | null {
+type Props = {
+  /** Called once for each result, with its offset from the top of the scroll content. */
+  onResultShown: (offsetY: number) => void;
+};
+
+/** Reports only its first layout. Later ones come from typing, which must not scroll the screen. */
+function ResultPosition({ onResultShown, children }: PropsWithChildren<Props>): ReactElement {
+  const hasReportedRef = useRef(false);
+
+  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
+    if (!hasReportedRef.current) {
+      hasReportedRef.current = true;
+      onResultShown(layout.y);
+    }
+  }
+
+  return <View onLayout={handleLayout}>{children}</View>;
+}
+
+export function ResultArea({ onResultShown }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { isLoading, failure, result } = useAppSelector((state) => state.translation);
 
@@ -42,7 +62,9 @@ export function ResultArea(): ReactElement | null {
     result && (
       <>
         <StaleSourceLabel sourceText={result.translation.sourceText} />
-        <ResultCard key={result.translation.id} {...result} />
+        <ResultPosition key={result.translation.id} onResultShown={onResultShown}>
+          <ResultCard {...result} />
+        </ResultPosition>
       </>
     )
   );
