@@ -9,10 +9,14 @@ export async function openDatabase(
   migrations: readonly string[] = MIGRATIONS,
 ): Promise<Database> {
   const database = createDatabase(connection);
-  // secure_delete overwrites deleted text instead of leaving it in free pages.
-  await database.runScript(
-    "PRAGMA journal_mode = WAL; PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON;",
-  );
+  await database.runScript(`
+    PRAGMA journal_mode = WAL;
+    PRAGMA foreign_keys = ON;
+    -- Overwrites deleted text instead of leaving it in free pages.
+    PRAGMA secure_delete = ON;
+    -- Up to 16 MB. With the default 2 MB, each search of a long history rereads its index from disk.
+    PRAGMA cache_size = -16000;
+  `);
 
   const [row] = await database.selectRows<{ user_version: number }>("PRAGMA user_version");
   const appliedCount = row?.user_version ?? 0;
