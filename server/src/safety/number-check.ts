@@ -49,7 +49,7 @@ function lacksDoseUnit({ units }: Quantity, otherText: TextNumbers): boolean {
   return areUnitsIn(units, DOSE_UNITS) && !units.some((unit) => otherText.units.has(unit));
 }
 
-/** Returns what `quantity` counts. Two unmatched numbers with the same result conflict. */
+/** Returns the units that `quantity` counts. Two unmatched numbers that share one conflict. */
 function listCountedUnits(quantity: Quantity): (Unit | "none")[] {
   if (quantity.form === "implied") {
     return isArticle(quantity) ? [] : quantity.units;
