@@ -1,10 +1,9 @@
-import { readFile, writeFile } from "node:fs/promises";
+import { readFile } from "node:fs/promises";
 
-import { format, resolveConfig } from "prettier";
-
+import { APP_LANGUAGES } from "../locales";
 import { COUNTRIES } from "../src/lib/data/emergency/country-table";
+import { writeJson } from "./write-json";
 
-const NAME_LANGUAGES = ["en", "hi", "bn", "mr", "te", "ta"];
 /** The IANA table of time zones by country, as installed on Linux and macOS. */
 const ZONE_TABLE_PATH = "/usr/share/zoneinfo/zone.tab";
 
@@ -40,15 +39,10 @@ function getTimeZones(zoneTable: string, countryCode: string): string[] {
   return [...new Set(timeZones)].sort();
 }
 
-async function writeJson(path: string, value: object): Promise<void> {
-  const options = { ...(await resolveConfig(path)), filepath: path };
-  await writeFile(path, await format(JSON.stringify(value), options));
-}
-
 const zoneTable = await readFile(ZONE_TABLE_PATH, "utf8");
 await writeJson(
   "locales/country-names.json",
-  Object.fromEntries(NAME_LANGUAGES.map((language) => [language, getCountryNames(language)])),
+  Object.fromEntries(APP_LANGUAGES.map((language) => [language, getCountryNames(language)])),
 );
 await writeJson(
   "src/lib/data/emergency/time-zones.json",
