@@ -47,11 +47,12 @@ test("a device past its limit is refused without a model call", async () => {
   expect(api.model.requests).toEqual([]);
 });
 
-test("a minute later the device is served, and its refused request has used no quota", async () => {
+test("a refused request uses no quota", async () => {
   const client = createTestClient(api);
   await spendQuota(client, 2);
   await requestTranslation(client);
 
+  // The limit also refuses GET /me, until its window ends.
   const dateSpy = vi.spyOn(Date, "now").mockReturnValue(new Date().getTime() + 60_000);
   onTestFinished(() => dateSpy.mockRestore());
 

@@ -53,7 +53,7 @@ async function waitForBlockedQueries(expectedCount: number) {
 }
 
 /** Sends `requests` so that all are authenticated, then take the user's lock in the given order. */
-async function sendConcurrently(requests: (() => Promise<unknown>)[]) {
+async function sendConcurrentRequests(requests: (() => Promise<unknown>)[]) {
   const responses: Promise<unknown>[] = [];
   await api.dependencies.database.transaction(async (transaction) => {
     await lockUser(transaction, userId);
@@ -129,14 +129,14 @@ test.each([
 });
 
 test("stores nothing from a concurrent sync that takes the lock second", async () => {
-  const responses = await sendConcurrently([requestDeletion, () => pushTranslations(3)]);
+  const responses = await sendConcurrentRequests([requestDeletion, () => pushTranslations(3)]);
 
   expect(responses).toMatchObject([{ status: 202 }, DELETED_RESPONSE]);
   expect(await countTranslations()).toBe(0);
 });
 
 test("erases the records of a concurrent sync that takes the lock first", async () => {
-  const responses = await sendConcurrently([() => pushTranslations(3), requestDeletion]);
+  const responses = await sendConcurrentRequests([() => pushTranslations(3), requestDeletion]);
 
   expect(responses).toMatchObject([{ status: 200 }, { status: 202 }]);
   expect(await countTranslations()).toBe(0);

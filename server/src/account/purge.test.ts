@@ -58,6 +58,13 @@ function runPurge(time: string) {
   return purgeExpiredRows(api.dependencies.database, new Date(time));
 }
 
+/** Makes every database query fail until the test ends. */
+function rejectAllQueries() {
+  const query = vi.spyOn(api.dependencies.database.$client, "query");
+  onTestFinished(() => query.mockRestore());
+  query.mockRejectedValue(new Error("Connection terminated"));
+}
+
 /** Starts the daily job, and waits until its first run has logged a result. */
 async function startPurgeJob() {
   const job = scheduleDailyPurge(api.dependencies);
@@ -142,13 +149,18 @@ test("is scheduled for 03:00 IST every day", async () => {
   ]);
 });
 
-test("logs a failed run and stays scheduled", async () => {
-  const query = vi.spyOn(api.dependencies.database.$client, "query");
-  onTestFinished(() => query.mockRestore());
-  query.mockRejectedValue(new Error("Connection terminated"));
+test("logs a failed run", async () => {
+  rejectAllQueries();
+
+  await startPurgeJob();
+
+  expect(api.logLines.join()).toContain("purge failed");
+});
+
+test("stays scheduled after a failed run", async () => {
+  rejectAllQueries();
 
   const job = await startPurgeJob();
 
-  expect(api.logLines.join()).toContain("purge failed");
   expect(job.isRunning()).toBe(true);
 });

@@ -29,7 +29,7 @@ function verifyCode(code: string, address = email, client = createTestClient(api
   return client.post<Tokens & { code?: string }>("/auth/verify", { email: address, code });
 }
 
-function verifyConcurrently(code: string, requestCount: number) {
+function verifyCodeConcurrently(code: string, requestCount: number) {
   return Promise.all(Array.from({ length: requestCount }, () => verifyCode(code)));
 }
 
@@ -136,7 +136,7 @@ describe("verifying a code", () => {
   });
 
   test("accepts one of 20 concurrent uses of a code", async () => {
-    const responses = await verifyConcurrently(await requestCode(), 20);
+    const responses = await verifyCodeConcurrently(await requestCode(), 20);
 
     expect(responses.filter(({ status }) => status === 200)).toHaveLength(1);
   });
@@ -173,20 +173,20 @@ describe("verifying a code", () => {
 describe("the attempt limit", () => {
   test("accepts the right code on the fifth attempt", async () => {
     const code = await requestCode();
-    await verifyConcurrently(getWrongCode(code), 4);
+    await verifyCodeConcurrently(getWrongCode(code), 4);
 
     expect((await verifyCode(code)).status).toBe(200);
   });
 
   test("refuses the right code on the sixth attempt", async () => {
     const code = await requestCode();
-    await verifyConcurrently(getWrongCode(code), 5);
+    await verifyCodeConcurrently(getWrongCode(code), 5);
 
     expect((await verifyCode(code)).body.code).toBe("code_expired");
   });
 
   test("evaluates 5 of 200 concurrent wrong guesses", async () => {
-    const responses = await verifyConcurrently(getWrongCode(await requestCode()), 200);
+    const responses = await verifyCodeConcurrently(getWrongCode(await requestCode()), 200);
 
     expect(responses.filter(({ body }) => body.code === "code_invalid")).toHaveLength(5);
     expect(responses.filter(({ body }) => body.code === "code_expired")).toHaveLength(195);
@@ -194,13 +194,13 @@ describe("the attempt limit", () => {
 
   test("does not count a code of the wrong length", async () => {
     const code = await requestCode();
-    await verifyConcurrently("12345", 5);
+    await verifyCodeConcurrently("12345", 5);
 
     expect((await verifyCode(code)).status).toBe(200);
   });
 
   test("starts again with a new code", async () => {
-    await verifyConcurrently(getWrongCode(await requestCode()), 5);
+    await verifyCodeConcurrently(getWrongCode(await requestCode()), 5);
 
     expect((await verifyCode(await requestCode())).status).toBe(200);
   });

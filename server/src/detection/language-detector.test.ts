@@ -72,7 +72,7 @@ test.each([
   ["धन्यवाद", "mr", "mr"],
   ["station kahan hai", "ur", "ur-Latn"],
   ["你好", "zh-Hant", "zh-Hant"],
-])("settles %s, with home language %s, as %s", (text, homeLang, expected) => {
+])("detects %s, with home language %s, as %s", (text, homeLang, expected) => {
   expect(detectTag(text, homeLang)).toBe(expected);
 });
 

@@ -42,19 +42,29 @@ describe("findTermFlags", () => {
     },
   );
 
-  test("lists the translation's spans first, and a shared span once", () => {
+  test("lists the translation's spans before the source's", () => {
     const pair = {
-      sourceText: "I am allergic to penicillin. I take 500 mg of metformin.",
+      sourceText: "I am allergic to penicillin.",
       sourceLang: "en",
-      targetText: "मुझे पेनिसिलिन से एलर्जी है। मैं 500 mg मेटफ़ॉर्मिन लेती हूँ।",
+      targetText: "मुझे पेनिसिलिन से एलर्जी है।",
       targetLang: "hi",
     };
 
     expect(formatFlags(findTermFlags(pair, "medical"))).toEqual([
       "critical allergy: एलर्जी",
-      "critical dosage: 500 mg",
       "critical allergy: allergic",
     ]);
+  });
+
+  test("lists a span that both texts share once", () => {
+    const pair = {
+      sourceText: "500 mg",
+      sourceLang: "en",
+      targetText: "500 mg",
+      targetLang: "hi",
+    };
+
+    expect(formatFlags(findTermFlags(pair, "medical"))).toEqual(["critical dosage: 500 mg"]);
   });
 
   test("flags grams as a dose", () => {

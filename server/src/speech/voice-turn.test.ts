@@ -5,6 +5,7 @@ import { createTestAccount } from "../../../tests/support/test-accounts";
 import { startTestApi, type TestApi } from "../../../tests/support/test-api";
 import { createTestClient, type TestClient } from "../../../tests/support/test-client";
 import { postRecording, readAudioFixture, runVoiceTurn } from "../../../tests/support/test-speech";
+import { fetchRemainingCount } from "../../../tests/support/test-translations";
 
 let api: TestApi;
 
@@ -18,10 +19,6 @@ async function runVoiceTurns(client: TestClient, turnCount: number) {
   await Promise.all(Array.from({ length: turnCount }, () => runVoiceTurn(api, client)));
 }
 
-async function getRemainingCount(client: TestClient) {
-  return (await client.get("/me")).body.left;
-}
-
 function findModelRequest(path: string) {
   return api.model.requests.find((request) => request.path === path);
 }
@@ -31,7 +28,7 @@ test("counts a turn once", async () => {
 
   await runVoiceTurn(api, client);
 
-  expect(await getRemainingCount(client)).toBe(19);
+  expect(await fetchRemainingCount(client)).toBe(19);
 });
 
 test("counts nothing for silence", async () => {
@@ -39,7 +36,7 @@ test("counts nothing for silence", async () => {
 
   await postRecording(client, { sourceLang: "detect" }, { audio: readAudioFixture("silence.m4a") });
 
-  expect(await getRemainingCount(client)).toBe(20);
+  expect(await fetchRemainingCount(client)).toBe(20);
 });
 
 test("speaks the twentieth turn", async () => {

@@ -27,17 +27,20 @@ describe("on Detect", () => {
     expect(await translateAsGuest(text, "detect", targetLang)).toMatchObject(expected);
   });
 
-  test.each(["pain", "12345"])("asks for the source of %j, at no cost", async (text) => {
-    const client = createTestClient(api);
+  test.each(["pain", "12345"])(
+    "asks for the source of %j, without a model call or quota",
+    async (text) => {
+      const client = createTestClient(api);
 
-    const response = await requestTranslation(client, { text, sourceLang: "detect" });
+      const response = await requestTranslation(client, { text, sourceLang: "detect" });
 
-    expect(response).toMatchObject({ status: 422, body: { code: "language_uncertain" } });
-    expect(api.model.requests).toEqual([]);
-    expect(await fetchRemainingCount(client)).toBe(20);
-  });
+      expect(response).toMatchObject({ status: 422, body: { code: "language_uncertain" } });
+      expect(api.model.requests).toEqual([]);
+      expect(await fetchRemainingCount(client)).toBe(20);
+    },
+  );
 
-  test("reports text that is already in the target language, at no cost", async () => {
+  test("reports text that is already in the target language, without using quota", async () => {
     const client = createTestClient(api);
 
     const { body } = await requestTranslation(client, { sourceLang: "detect", targetLang: "en" });
@@ -47,7 +50,7 @@ describe("on Detect", () => {
   });
 });
 
-describe("the model's second opinion", () => {
+describe("the model's detection", () => {
   const TEXT = "सोमवार मंगलवार";
 
   function stubDetection(confidence: number) {
@@ -55,13 +58,17 @@ describe("the model's second opinion", () => {
     vi.spyOn(api.dependencies.languageDetector, "detectLanguage").mockReturnValue(detection);
   }
 
-  function queueOpinion(detectedLang: string, confidence: number, targetText = "Monday Tuesday") {
+  function queueModelDetection(
+    detectedLang: string,
+    confidence: number,
+    targetText = "Monday Tuesday",
+  ) {
     api.model.queueChatReply({ detectedLang, confidence, targetText });
   }
 
   test("is ignored at a detector confidence of 0.6", async () => {
     stubDetection(0.6);
-    queueOpinion("ne", 0.9);
+    queueModelDetection("ne", 0.9);
 
     const body = await translateAsGuest(TEXT, "detect", "en");
 
@@ -70,7 +77,7 @@ describe("the model's second opinion", () => {
 
   test("decides below that, in the call that translates", async () => {
     stubDetection(0.59);
-    queueOpinion("ne", 0.7);
+    queueModelDetection("ne", 0.7);
 
     const body = await translateAsGuest(TEXT, "detect", "en");
 
@@ -79,12 +86,12 @@ describe("the model's second opinion", () => {
   });
 
   test.each([
-    ["a guess", "mr", 0.5, ["mr", "hi"]],
+    ["below 0.6", "mr", 0.5, ["mr", "hi"]],
     ["undetermined", "und", 0.9, ["hi", "mr"]],
     ["an unsupported language", "tlh", 0.9, ["hi", "mr"]],
   ])("leaves the choice to the user if it is %s", async (_, tag, confidence, candidates) => {
     stubDetection(0.4);
-    queueOpinion(tag, confidence);
+    queueModelDetection(tag, confidence);
 
     const body = await translateAsGuest(TEXT, "detect", "en");
 
@@ -93,7 +100,7 @@ describe("the model's second opinion", () => {
 
   test("gives same_language if it is the target language", async () => {
     stubDetection(0.4);
-    queueOpinion("hi", 0.9, TEXT);
+    queueModelDetection("hi", 0.9, TEXT);
 
     const body = await translateAsGuest(TEXT, "detect", "hi");
 
@@ -102,7 +109,7 @@ describe("the model's second opinion", () => {
 
   test("is read as romanised for text in Latin letters", async () => {
     stubDetection(0.4);
-    queueOpinion("hi", 0.9, "कल मिलते हैं");
+    queueModelDetection("hi", 0.9, "कल मिलते हैं");
 
     const body = await translateAsGuest("kal milte hain", "detect", "hi");
 
@@ -128,7 +135,7 @@ describe("a chosen source language", () => {
     expect(body).toMatchObject({ detectedLang: "hi-Latn", targetText: "स्टेशन कहाँ है?" });
   });
 
-  test("that is the wrong way round gives same_language", async () => {
+  test("that is swapped with the target gives same_language", async () => {
     const text = "நாளைக்கு பார்க்கலாம்";
     api.model.queueChatReply({ targetText: text });
 

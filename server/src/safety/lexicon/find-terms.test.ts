@@ -167,7 +167,7 @@ describe("doses", () => {
   );
 });
 
-test("returns spans that stand at their offsets in any text", () => {
+test("returns spans that occur at their offsets in any text", () => {
   const term = fc.constantFrom(" milk ", "500 mg", "花生", "Erdnüsse", "मूँगफली", "İ", "😀", "\n");
   const texts = fc.array(fc.oneof(term, fc.string({ unit: "binary", maxLength: 3 })));
 
