@@ -43,10 +43,7 @@ export function normalizeSignInCode(text: string): string {
 
 export const emailSchema = z.string().trim().toLowerCase().max(254).pipe(z.email());
 
-export const signInCodeSchema = z
-  .string()
-  .overwrite(normalizeSignInCode)
-  .length(SIGN_IN_CODE_LENGTH);
+const signInCodeSchema = z.string().overwrite(normalizeSignInCode).length(SIGN_IN_CODE_LENGTH);
 
 export const codeRequestSchema = z.object({ email: emailSchema });
 export const verifyRequestSchema = z.object({ email: emailSchema, code: signInCodeSchema });

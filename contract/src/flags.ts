@@ -37,7 +37,7 @@ export type FlagCategory = z.infer<typeof flagCategorySchema>;
 
 export const flagSchema = z.object({
   kind: z.enum(["critical", "warning", "allergen", "dish"]),
-  /** The flagged words, exactly as they stand in the source or the translation. */
+  /** The flagged words, exactly as they occur in the source or the translation. */
   span: textSchema,
   message: textSchema,
   category: flagCategorySchema.optional(),

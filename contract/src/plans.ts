@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 export const FREE_DAILY_QUOTA = 20;
-export const FREE_MAX_LENGTH = 500;
+const FREE_MAX_LENGTH = 500;
 export const PRO_MAX_LENGTH = 2000;
 
 const GRACE_PERIOD_MS = 3 * 24 * 60 * 60 * 1000;

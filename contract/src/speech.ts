@@ -20,7 +20,7 @@ export function getMaxSpeakLength(isPro: boolean): number {
   return 2 * getMaxLength(isPro);
 }
 
-/** The languages that the speech recogniser, Whisper large-v3, has. */
+/** The languages that the speech recogniser, Whisper large-v3, supports. */
 // prettier-ignore
 export const TRANSCRIPTION_LANGUAGES: readonly string[] = [
   "af", "am", "ar", "as", "az", "ba", "be", "bg", "bn", "bo", "bs", "ca", "cs", "cy", "da", "de",

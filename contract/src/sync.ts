@@ -5,7 +5,7 @@ import { timestampSchema, translationSchema } from "./records";
 /** The maximum number of changes in one request, and in one response. */
 export const SYNC_PAGE_SIZE = 200;
 
-/** What remains of a deleted translation. It holds no text. */
+/** The record that replaces a deleted translation. It holds no text. */
 export const tombstoneSchema = z.object({
   id: z.uuid(),
   updatedAt: timestampSchema,

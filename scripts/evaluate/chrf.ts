@@ -7,7 +7,7 @@ const WORD_ORDERS = [1, 2];
 /** Recall counts this many times as much as precision. */
 const BETA = 2;
 const ASCII_PUNCTUATION = "[!-/:-@[-`{-~]";
-/** A word sheds one mark: its last if it has one, or else its first. */
+/** Splits one punctuation mark from a word: the trailing one, or else the leading one. */
 const OUTER_PUNCTUATION = new RegExp(`^(.+)(${ASCII_PUNCTUATION})$|^(${ASCII_PUNCTUATION})(.+)$`);
 
 function splitCharacters(text: string): string[] {

@@ -15,11 +15,14 @@ const rowSchema = z.object({ group: z.string(), lang: z.string(), text: z.string
 const CHINESE_LABEL = "zh";
 const OWN_LANGUAGE = "the text's";
 
-function getOutcome({ tag, confidence }: Detection, label: string): "right" | "wrong" | "unsure" {
+function getOutcome(
+  { tag, confidence }: Detection,
+  label: string,
+): "correct" | "error" | "abstention" {
   if (tag === null || confidence < MIN_DETECTION_CONFIDENCE) {
-    return "unsure";
+    return "abstention";
   }
-  return tag === label || (label === CHINESE_LABEL && tag.startsWith("zh-")) ? "right" : "wrong";
+  return tag === label || (label === CHINESE_LABEL && tag.startsWith("zh-")) ? "correct" : "error";
 }
 
 export async function evaluateDetection(dataDirectory: string): Promise<Figure[]> {
@@ -36,8 +39,8 @@ export async function evaluateDetection(dataDirectory: string): Promise<Figure[]
       });
     const scope = `${group}, home language ${homeLang}`;
     return [
-      measureShare(`Error rate, ${scope}`, outcomes, (outcome) => outcome === "wrong"),
-      measureShare(`Abstention rate, ${scope}`, outcomes, (outcome) => outcome === "unsure"),
+      measureShare(`Error rate, ${scope}`, outcomes, (outcome) => outcome === "error"),
+      measureShare(`Abstention rate, ${scope}`, outcomes, (outcome) => outcome === "abstention"),
     ];
   }
 

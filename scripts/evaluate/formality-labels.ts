@@ -2,7 +2,7 @@ import { measureShare, type Figure } from "./report";
 
 type Formality = "formal" | "informal";
 
-/** Two reference translations, whose telling phrases are marked as in `[F]Sie[/F]`. */
+/** Two reference translations, whose distinguishing phrases are marked as in `[F]Sie[/F]`. */
 type References = Record<Formality, string> & { targetLang: string };
 
 export type FormalityResult = { expected: Formality; actual: Formality | null };

@@ -8,7 +8,7 @@ import { readRows } from "./read-rows";
 import { measureShare, type Figure } from "./report";
 import { isListedLanguage, readTextPairs } from "./text-pairs";
 
-/** Keeps a run to some hundreds of model calls. */
+/** Bounds the number of model calls in a run. */
 const MAX_CHRF_ROWS_PER_LANGUAGE = 25;
 
 const CHRF_SETS: { name: string; fileName: string; mode: Mode }[] = [
@@ -35,14 +35,17 @@ function groupByLanguage<Row extends { targetLang: string }>(rows: Row[]): [stri
 
 /** A failed translation is scored as an empty one. */
 export async function evaluateChrf(dataDirectory: string): Promise<Figure[]> {
-  const translate = await createModelTranslator(process.env);
+  const translateSentence = await createModelTranslator(process.env);
   const figures: Figure[] = [];
   const allPairs: ScoredPair[] = [];
   for (const { name, fileName, mode } of CHRF_SETS) {
     for (const [tag, rows] of groupByLanguage(await readTextPairs(dataDirectory, fileName))) {
       const pairs: ScoredPair[] = [];
       for (const { sourceText, targetText } of rows.slice(0, MAX_CHRF_ROWS_PER_LANGUAGE)) {
-        pairs.push({ output: await translate(sourceText, tag, mode), reference: targetText });
+        pairs.push({
+          output: await translateSentence(sourceText, tag, mode),
+          reference: targetText,
+        });
       }
       const value = computeChrf(pairs);
       figures.push({ name: `chrF++, ${name}, en to ${tag}`, value, sampleCount: pairs.length });
@@ -53,14 +56,14 @@ export async function evaluateChrf(dataDirectory: string): Promise<Figure[]> {
 }
 
 export async function evaluateFormality(dataDirectory: string): Promise<Figure[]> {
-  const translate = await createModelTranslator(process.env);
+  const translateSentence = await createModelTranslator(process.env);
   const allRows = await readRows(dataDirectory, "formality.jsonl", formalityRowSchema);
   const figures: Figure[] = [];
   for (const [tag, rows] of groupByLanguage(allRows)) {
     for (const { mode, expected } of FORMALITY_MODES) {
       const results: FormalityResult[] = [];
       for (const row of rows) {
-        const output = await translate(row.sourceText, tag, mode);
+        const output = await translateSentence(row.sourceText, tag, mode);
         results.push({ expected, actual: labelFormality(output, row) });
       }
       figures.push(...measureFormality(`${tag}, ${expected} in ${mode} mode`, results));

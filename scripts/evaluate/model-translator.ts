@@ -21,7 +21,7 @@ const UNUSED_SETTINGS = {
 /** The fake model has no sample for this text. */
 const PROBE_TEXT = "The library stays open late during the winter.";
 
-/** Returns the server's translation code on the model at LLM_BASE_URL. Throws if that is the fake. */
+/** Binds `translateText` to the model at LLM_BASE_URL. Throws if that is the fake server. */
 export async function createModelTranslator(
   environment: Record<string, string | undefined>,
 ): Promise<Translator> {
@@ -31,8 +31,8 @@ export async function createModelTranslator(
     languageModel: createLanguageModel(config),
   };
 
-  async function translate(text: string, targetLang: string, mode: Mode): Promise<string> {
-    // A home language in the target's script spares the model the pronunciation.
+  async function translateSentence(text: string, targetLang: string, mode: Mode): Promise<string> {
+    // With homeLang equal to targetLang, the model writes no pronunciation.
     const body = { text, sourceLang: "en", targetLang, homeLang: targetLang, mode };
     const request = translateRequestSchema.parse(body);
     const signal = AbortSignal.timeout(config.INFERENCE_TIMEOUT_MS);
@@ -46,7 +46,7 @@ export async function createModelTranslator(
     }
   }
 
-  const probeOutput = await translate(PROBE_TEXT, "de", "casual");
+  const probeOutput = await translateSentence(PROBE_TEXT, "de", "casual");
   if (probeOutput === "") {
     throw new StartupError(`LLM_MODEL "${config.LLM_MODEL}" failed to translate a test sentence.`);
   }
@@ -55,5 +55,5 @@ export async function createModelTranslator(
       "LLM_BASE_URL is the fake model server, which has no quality to measure.",
     );
   }
-  return translate;
+  return translateSentence;
 }

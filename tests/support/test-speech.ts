@@ -10,7 +10,7 @@ export function readAudioFixture(fileName: string) {
   return readFileSync(`${import.meta.dirname}/../fixtures/audio/${fileName}`);
 }
 
-/** Calls `POST /transcribe`, by default with a phone's recording of speech. */
+/** Calls `POST /transcribe`, by default with the fixture speech.m4a. */
 export function postRecording(
   client: TestClient,
   query: Record<string, string>,

@@ -34,7 +34,7 @@ export async function deleteAccount(database: Database, userId: string, time: Da
   });
 }
 
-/** Deletes the users whose retention has ended. Their other rows go by cascade. */
+/** Deletes the users whose retention has ended. The deletion cascades to their other rows. */
 export async function purgeDeletedUsers(database: Database, time: Date): Promise<void> {
   await database
     .delete(users)

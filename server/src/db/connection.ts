@@ -48,7 +48,7 @@ async function applyMigrations(url: string): Promise<void> {
 
 /**
  * Replaces Drizzle's transaction on a pool, which never releases a client whose `begin` fails. Each
- * dropped connection could take one client out of the pool, until none was left.
+ * dropped connection would leak one client, until the pool was exhausted.
  */
 function createTransactionRunner(pool: pg.Pool): Database["transaction"] {
   return async (operation, options) => {

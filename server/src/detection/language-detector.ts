@@ -24,7 +24,7 @@ export const MIN_NON_LATIN_SHARE = 0.3;
 
 /** Returns lower-case words from all parts of `text`, which may open in another language. */
 function sampleWords(text: string): string[] {
-  // Capitals mislead fastText: it calls "WHERE IS THE STATION" Japanese.
+  // fastText is case-sensitive: it classifies "WHERE IS THE STATION" as Japanese.
   const words = splitWords(text.normalize("NFKC").toLowerCase().replaceAll("’", "'"));
   const step = Math.ceil(words.length / MAX_SAMPLE_WORD_COUNT);
   return words.filter((_word, index) => index % step === 0);
@@ -47,7 +47,7 @@ function scoreLanguages(allWords: string[], homeLang: string, classifiers: Class
   }
   const words = allWords.filter((word) => isInScript(word, script));
   const scores = scoreSharedScript({ words, script, homeLang }, classifiers);
-  // Even one word in four leaves the language open: "blood pressure tablet चाहिए".
+  // Even one non-Latin word in four makes the language ambiguous: "blood pressure tablet चाहिए".
   const factor = isLatin ? 1 - 2 * nonLatinShare : 1;
   return new Map([...scores].map(([tag, score]) => [tag, score * factor]));
 }

@@ -12,14 +12,14 @@ import { countWordsByLanguage } from "./common-words";
 
 /** The weight of each vote. No single vote reaches MIN_DETECTION_CONFIDENCE. */
 const WEIGHTS = { fastText: 0.5, cld3: 0.35, commonWords: 0.15, homeLanguage: 0.2 };
-/** At this share of common words, the classifiers are not asked. */
+/** At this share of common words, the classifiers are skipped. */
 const DECISIVE_WORD_SHARE = 0.65;
-/** At this probability from fastText, CLD3 is not asked: it takes four times as long. */
+/** At this probability from fastText, CLD3 is skipped: it takes four times as long. */
 const DECISIVE_PROBABILITY = 0.95;
-const DOUBT_FACTOR = 0.5;
+const UNRELIABLE_SCORE_FACTOR = 0.5;
 const ASCII_OR_DEVANAGARI_PATTERN = /^[a-z'\p{sc=Deva}]+$/u;
 
-/** Languages that the classifiers lack, or mostly take for a larger one in the same script. */
+/** Languages that the classifiers lack, or mostly misclassify as a larger one in the same script. */
 const POORLY_CLASSIFIED_TAGS = ["bho", "brx", "doi", "dz", "kok", "ks", "mai", "sa", "ti"];
 
 /** Both classifiers often report the key for a text in the value's language. */
@@ -38,24 +38,24 @@ function isHinted(tag: string, homeLang: string): boolean {
 }
 
 /** Breaks a tie by the home language or, among Indian languages, by the order of the word lists. */
-function chooseLeader(leaders: string[], homeLang: string): string | undefined {
-  const hasDefault = leaders.length === 1 || leaders.every((tag) => getLanguage(tag).isIndian);
-  return leaders.find((tag) => isHinted(tag, homeLang)) ?? (hasDefault ? leaders[0] : undefined);
+function chooseTopTag(topTags: string[], homeLang: string): string | undefined {
+  const hasDefault = topTags.length === 1 || topTags.every((tag) => getLanguage(tag).isIndian);
+  return topTags.find((tag) => isHinted(tag, homeLang)) ?? (hasDefault ? topTags[0] : undefined);
 }
 
 /** Returns true where the classifiers are known to name `tag` with confidence and be wrong. */
-function isDoubtful(
+function isUnreliableTag(
   tag: string,
   { words, homeLang }: Sample,
   wordCounts: Map<string, number>,
 ): boolean {
   const wordCount = wordCounts.get(tag) ?? 0;
   // The classifiers cannot vote for most romanised languages, so a tie with one is enough.
-  const hasRival = [...wordCounts].some(
+  const hasConflictingCount = [...wordCounts].some(
     ([otherTag, count]) =>
       count > wordCount || (count === wordCount && isRomanised(otherTag) && !isRomanised(tag)),
   );
-  if (hasRival) {
+  if (hasConflictingCount) {
     return true;
   }
   if (isHinted(tag, homeLang) && !isRomanised(tag)) {
@@ -69,7 +69,7 @@ function isDoubtful(
   if (confusedTag) {
     return wordCount === (wordCounts.get(confusedTag) ?? 0);
   }
-  // Romanised Tamil passes for Finnish, and Bodo for Hindi, without any of their common words.
+  // Romanised Tamil is misclassified as Finnish, and Bodo as Hindi, without any of their common words.
   return wordCount === 0 && words.every((word) => ASCII_OR_DEVANAGARI_PATTERN.test(word));
 }
 
@@ -81,10 +81,10 @@ export function scoreSharedScript(
   const { words, script, homeLang } = sample;
   const wordCounts = countWordsByLanguage(words);
   const maxWordCount = Math.max(...wordCounts.values());
-  const leaders = [...wordCounts.keys()].filter((tag) => wordCounts.get(tag) === maxWordCount);
-  const leader = chooseLeader(leaders, homeLang);
-  if (leader && maxWordCount / words.length >= DECISIVE_WORD_SHARE) {
-    return new Map([[leader, maxWordCount / words.length]]);
+  const topTags = [...wordCounts.keys()].filter((tag) => wordCounts.get(tag) === maxWordCount);
+  const topTag = chooseTopTag(topTags, homeLang);
+  if (topTag && maxWordCount / words.length >= DECISIVE_WORD_SHARE) {
+    return new Map([[topTag, maxWordCount / words.length]]);
   }
 
   const text = words.join(" ");
@@ -101,13 +101,13 @@ export function scoreSharedScript(
         ? WEIGHTS.fastText + WEIGHTS.cld3
         : WEIGHTS.fastText * (fastTextScores.get(tag) ?? 0) +
           WEIGHTS.cld3 * (cld3Scores.get(tag) ?? 0);
-    const wordScore = hasWordVote && leaders.includes(tag) ? WEIGHTS.commonWords : 0;
+    const wordScore = hasWordVote && topTags.includes(tag) ? WEIGHTS.commonWords : 0;
     const homeScore = isHinted(tag, homeLang) ? WEIGHTS.homeLanguage : 0;
     const score = Math.min(1, classifierScore + wordScore + homeScore);
-    return isDoubtful(tag, sample, wordCounts) ? score * DOUBT_FACTOR : score;
+    return isUnreliableTag(tag, sample, wordCounts) ? score * UNRELIABLE_SCORE_FACTOR : score;
   }
 
-  const tags = [...fastTextScores.keys(), ...cld3Scores.keys(), ...leaders, homeLang];
+  const tags = [...fastTextScores.keys(), ...cld3Scores.keys(), ...topTags, homeLang];
   return new Map(
     tags.filter((tag) => isDetectable(tag, script)).map((tag) => [tag, getScore(tag)]),
   );

@@ -1,6 +1,6 @@
-/** Something wrong with a model's reply. Any problem causes the one retry. */
+/** A failed check of a model's reply. Any problem causes the one retry. */
 export type Problem = {
-  /** A `fatal` problem rejects the reply. Of two usable replies, the one with less wrong is kept. */
+  /** A `fatal` problem rejects the reply. The others rank it; see `getPenalty`. */
   severity: "fatal" | "major" | "minor";
   /** Names the problem in error messages and logs. */
   code: string;
@@ -8,7 +8,7 @@ export type Problem = {
   correction: string;
 };
 
-/** What a caller made of a reply, and the problems that it found. */
+/** The result that a caller derives from a reply, and the problems that it found. */
 export type Review<Result> = { result: Result; problems: Problem[] };
 
 const PENALTY_BY_SEVERITY = { fatal: Infinity, major: 100, minor: 1 };

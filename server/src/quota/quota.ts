@@ -8,7 +8,7 @@ import { getIdempotencyKey } from "../http/headers";
 import { hashRequest, recordRepeat } from "./idempotency";
 import { countCompletedUsageRecords, deleteUsageRecord } from "./usage-queries";
 
-/** How long a reservation outlives the inference timeout. Only a crashed request's one expires. */
+/** A reservation that is neither completed nor deleted expires this long after the inference timeout. */
 const RESERVATION_MARGIN_MS = 10_000;
 
 function createQuotaError(): ApiError {

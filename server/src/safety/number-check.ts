@@ -64,7 +64,7 @@ function isPrescriptionUnit(unit: Unit): boolean {
   return unit !== "month" && unit !== "year";
 }
 
-/** Outside a prescription, a spelled number can vanish in a good translation: "the two of us". */
+/** Outside a prescription, a correct translation may omit a spelled number: "the two of us". */
 function isRequired(quantity: Quantity, target: TextNumbers): boolean {
   const isUnitKept = quantity.units.some((unit) => target.units.has(unit));
   switch (quantity.form) {
@@ -83,7 +83,7 @@ function isRequired(quantity: Quantity, target: TextNumbers): boolean {
 }
 
 /** Returns the source's quantities that the translation changed or dropped. */
-function findChanged(
+function findChangedQuantities(
   source: TextNumbers,
   target: TextNumbers,
   missing: Set<Quantity>,
@@ -100,7 +100,11 @@ function findChanged(
 }
 
 /** Returns the translation's quantities that nothing in the source accounts for. */
-function findInvented(source: TextNumbers, target: TextNumbers, added: Set<Quantity>): Quantity[] {
+function findAddedQuantities(
+  source: TextNumbers,
+  target: TextNumbers,
+  added: Set<Quantity>,
+): Quantity[] {
   if (!source.hasNumberWords) {
     // Any number may be spelled in the source, but a dose would have left its unit there.
     return [...added].filter((quantity) => lacksDoseUnit(quantity, source));
@@ -155,7 +159,7 @@ export function findNumberMismatches(pair: TextPair): Flag[] {
     ...findTruncatedTimes(source, target),
   ];
   const changedSpans = [
-    ...findChanged(source, target, missing, added).map(({ span }) => span),
+    ...findChangedQuantities(source, target, missing, added).map(({ span }) => span),
     ...changedTokens.map(({ startIndex, endIndex }) => source.text.slice(startIndex, endIndex)),
   ];
   if (changedSpans.length > 0) {
@@ -165,7 +169,7 @@ export function findNumberMismatches(pair: TextPair): Flag[] {
     );
   }
   return createFlags(
-    findInvented(source, target, added).map(({ span }) => span),
+    findAddedQuantities(source, target, added).map(({ span }) => span),
     (span) => `The translation says "${span}", but the original does not.`,
   );
 }

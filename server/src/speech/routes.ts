@@ -36,7 +36,7 @@ function registerTranscribeRoute(app: App, dependencies: Dependencies): void {
   });
 }
 
-/** It needs no quota, so that the day's last translation is heard. */
+/** `/speak` requires no quota, so that the day's last translation can be spoken. */
 function registerSpeakRoute(app: App, { config, synthesizer }: Dependencies): void {
   app.post("/speak", { schema: { body: speakRequestSchema } }, async ({ body, caller }, reply) => {
     if (!synthesizer) {

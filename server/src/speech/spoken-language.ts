@@ -14,20 +14,23 @@ const CONFUSABLE_LANGUAGE_GROUPS = [
 ];
 const MAX_CANDIDATE_COUNT = 3;
 
-type Guess = { tag: string; probability: number };
+type Prediction = { tag: string; probability: number };
 
 function getConfusableTags(tag: string): string[] {
   return CONFUSABLE_LANGUAGE_GROUPS.find((group) => group.includes(tag)) ?? [tag];
 }
 
-/** Returns the first of `preferredTags` that sounds like `heardTag`, or else `heardTag`. */
-export function choosePreferredLanguage(heardTag: string, preferredTags: string[]): string {
-  return preferredTags.find((tag) => getConfusableTags(heardTag).includes(tag)) ?? heardTag;
+/** Returns the first of `preferredTags` that sounds like `detectedTag`, or else `detectedTag`. */
+export function choosePreferredLanguage(detectedTag: string, preferredTags: string[]): string {
+  return preferredTags.find((tag) => getConfusableTags(detectedTag).includes(tag)) ?? detectedTag;
 }
 
-/** Returns the recogniser's guesses at the language, most probable first. */
-function listGuesses({ language, language_probabilities: probabilities }: Transcription): Guess[] {
-  // Without probabilities, the reported language is the only guess.
+/** Returns the recogniser's language predictions, most probable first. */
+function listPredictions({
+  language,
+  language_probabilities: probabilities,
+}: Transcription): Prediction[] {
+  // Without probabilities, the reported language is the only prediction.
   return Object.entries(probabilities ?? { [language ?? ""]: 1 })
     .flatMap(([codeOrName, probability]) => {
       const tag = findLanguageTag(codeOrName);
@@ -37,21 +40,24 @@ function listGuesses({ language, language_probabilities: probabilities }: Transc
 }
 
 /** Hindi at 0.5 and Urdu at 0.4 is a confident answer, so a group's probabilities add up. */
-function getConfidence(heardTag: string, guesses: Guess[]): number {
-  return guesses
-    .filter(({ tag }) => getConfusableTags(heardTag).includes(tag))
+function getConfidence(detectedTag: string, predictions: Prediction[]): number {
+  return predictions
+    .filter(({ tag }) => getConfusableTags(detectedTag).includes(tag))
     .reduce((sum, { probability }) => sum + probability, 0);
 }
 
 /** Returns the tag of the language that the recogniser detected, or throws `language_uncertain`. */
-export function getHeardLanguage(transcription: Transcription, preferredTags: string[]): string {
-  const guesses = listGuesses(transcription);
-  const heardTag = guesses[0]?.tag;
-  if (heardTag !== undefined && getConfidence(heardTag, guesses) >= MIN_DETECTION_CONFIDENCE) {
-    return heardTag;
+export function getDetectedLanguage(transcription: Transcription, preferredTags: string[]): string {
+  const predictions = listPredictions(transcription);
+  const detectedTag = predictions[0]?.tag;
+  if (
+    detectedTag !== undefined &&
+    getConfidence(detectedTag, predictions) >= MIN_DETECTION_CONFIDENCE
+  ) {
+    return detectedTag;
   }
   const candidates = new Set([
-    ...guesses.map(({ tag }) => choosePreferredLanguage(tag, preferredTags)),
+    ...predictions.map(({ tag }) => choosePreferredLanguage(tag, preferredTags)),
     ...preferredTags.filter(canTranscribeLanguage),
   ]);
   throw new ApiError(

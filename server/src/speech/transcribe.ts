@@ -8,7 +8,7 @@ import {
 
 import { ApiError } from "../http/api-error";
 import type { Transcriber } from "../inference/transcriber";
-import { choosePreferredLanguage, getHeardLanguage } from "./spoken-language";
+import { choosePreferredLanguage, getDetectedLanguage } from "./spoken-language";
 import { extractSpokenText } from "./spoken-text";
 import { findWhisperCode } from "./whisper-languages";
 
@@ -57,12 +57,12 @@ async function transcribeWithDetection(
   const { transcriber, file, signal } = context;
   const transcription = await transcriber.transcribeAudio({ file, signal });
   const text = extractSpokenText(transcription);
-  const heardTag = getHeardLanguage(transcription, preferredTags);
-  const tag = choosePreferredLanguage(heardTag, preferredTags);
+  const detectedTag = getDetectedLanguage(transcription, preferredTags);
+  const tag = choosePreferredLanguage(detectedTag, preferredTags);
 
   // Without a prompt, Whisper mixes Simplified and Traditional characters.
   const isChinese = findWhisperCode(tag) === "zh";
-  if (tag !== heardTag || isChinese || hasWrongScript(text, tag)) {
+  if (tag !== detectedTag || isChinese || hasWrongScript(text, tag)) {
     return transcribeInLanguage(context, tag);
   }
   return { text, detectedLang: tag };

@@ -44,7 +44,7 @@ function hasChangedNumber(pair: TextPair): boolean {
   return /\p{Nd}/u.test(pair.targetText) && findNumberMismatches(pair).length > 0;
 }
 
-/** Returns the reply's pronunciation if it is fit to show. A bad one is dropped, not retried. */
+/** Returns the reply's pronunciation if it passes the checks. An invalid one is dropped, not retried. */
 export function selectPronunciation(
   request: TranslateRequest,
   { targetText, pronunciation }: Pick<TranslationReply, "targetText" | "pronunciation">,

@@ -19,7 +19,7 @@ const modelFlagSchema = z.object({
 });
 export type ModelFlag = z.infer<typeof modelFlagSchema>;
 
-/** Any field but `targetText` has a fallback, so a bad one does not cost the user the translation. */
+/** Any field but `targetText` has a fallback, so an invalid value does not fail the translation. */
 const replySchema = z.object({
   detectedLang: z.enum([...textLanguageSchema.options, UNDETERMINED]).catch(UNDETERMINED),
   confidence: z.number().min(0).max(1).meta({ enum: CONFIDENCE_LEVELS }).catch(0),

@@ -2,7 +2,7 @@ import { bigint, index, integer, pgTable, text, timestamp, uuid } from "drizzle-
 
 import { users } from "./users";
 
-/** One row for each code mailed since the address last signed in. Only the newest code is valid. */
+/** One row for each mailed code, until a sign-in or the purge. Only the newest code is valid. */
 export const signInCodes = pgTable(
   "sign_in_codes",
   {

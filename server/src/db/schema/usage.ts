@@ -13,7 +13,7 @@ export const usageRecords = pgTable(
     /** The IST calendar date. */
     date: date().notNull(),
     createdAt: timestamp({ withTimezone: true }).notNull(),
-    /** When the reservation lapses. Null once the request has succeeded. */
+    /** When the reservation expires. Null once the request has succeeded. */
     expiresAt: timestamp({ withTimezone: true }),
     idempotencyKey: uuid(),
     /** HMAC of the request. Null without an idempotency key. */

@@ -5,7 +5,7 @@ import { createTermIndex, searchTermIndex, type Occurrence } from "./term-index"
 import { selectOccurrences } from "./term-scope";
 import { NUMBER_TOKEN, joinTokens, tokenizeText, type Token } from "./tokens";
 
-/** A lexicon term in a text. `span` stands at offset `start` of the original text. */
+/** A lexicon term in a text. `span` begins at offset `start` of the original text. */
 export type TermMatch = { category: TermCategory; isRelated: boolean; span: string; start: number };
 
 /** A text, and the token at each offset of its joined tokens. */

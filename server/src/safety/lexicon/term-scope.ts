@@ -22,7 +22,7 @@ const SECOND_LEXICONS: Record<string, string> = {
 const MIN_DISTINCTIVE_LENGTH = 7;
 
 /** How many more allergens another lexicon must find than the text's own, to apply in full. */
-const MIN_ALLERGEN_LEAD = 2;
+const MIN_ADDITIONAL_ALLERGEN_COUNT = 2;
 
 function sharesScript(lang: string, otherLang: string): boolean {
   const tags = [lang, otherLang];
@@ -61,7 +61,8 @@ function countAllergens(occurrences: Occurrence[], languages: Set<string>): numb
 /** Returns the languages that the text's ingredients are evidently in, despite its tag. */
 function findLabelLanguages(occurrences: Occurrence[], textLanguages: Set<string>): string[] {
   const allergenOccurrences = occurrences.filter(({ term }) => isAllergen(term.category));
-  const minAllergenCount = countAllergens(allergenOccurrences, textLanguages) + MIN_ALLERGEN_LEAD;
+  const minAllergenCount =
+    countAllergens(allergenOccurrences, textLanguages) + MIN_ADDITIONAL_ALLERGEN_COUNT;
   const candidates = allergenOccurrences.filter(isDistinctive).map(({ term }) => term.lang);
   return [...new Set(candidates)].filter(
     (lang) => countAllergens(allergenOccurrences, new Set([lang])) >= minAllergenCount,

@@ -5,7 +5,7 @@ import type { Token } from "./tokens";
 import type { Vocabulary } from "./vocabulary";
 
 export type Quantity = Numeral & {
-  /** The number and its unit, as they stand in the text. */
+  /** The number and its unit, as they occur in the text. */
   span: string;
   units: Unit[];
   /** An implied number, as in "March" or "both", can match a number but need not. */

@@ -12,7 +12,7 @@ export type UnitRule = "same" | "any";
 
 export type QuantityPool = {
   /** Removes and returns a quantity that equals `amount`. Digits are taken before words. */
-  take: (amount: Amount, unitRule: UnitRule) => Quantity | undefined;
+  takeQuantity: (amount: Amount, unitRule: UnitRule) => Quantity | undefined;
   /** Returns true if a quantity equals `amount`, whether or not it has been taken. */
   isIndexed: (amount: Amount) => boolean;
   remaining: Set<Quantity>;
@@ -78,19 +78,19 @@ export function createQuantityPool(quantities: Quantity[]): QuantityPool {
     }
   }
 
-  function canStandFor({ form, units }: Quantity, amount: Amount): boolean {
+  function canMatchAmount({ form, units }: Quantity, amount: Amount): boolean {
     // In a text that writes numbers in digits, a bare "एक" or "un" is an article, not a 1.
     const isBareOne = amount.values[0] === 1 && amount.units.length === 0 && units.length === 0;
     return form === "digits" || !(amount.isInName || (form === "words" && hasDigits && isBareOne));
   }
 
-  function take(amount: Amount, unitRule: UnitRule): Quantity | undefined {
+  function takeQuantity(amount: Amount, unitRule: UnitRule): Quantity | undefined {
     for (const key of listSearchKeys(amount, unitRule)) {
       const stack = stacks.get(key) ?? [];
       // A quantity is in several stacks, and leaves each one when it reaches the top.
       stack.length = stack.findLastIndex((quantity) => remaining.has(quantity)) + 1;
       const quantity = stack.at(-1);
-      if (quantity && canStandFor(quantity, amount)) {
+      if (quantity && canMatchAmount(quantity, amount)) {
         remaining.delete(quantity);
         return quantity;
       }
@@ -102,5 +102,5 @@ export function createQuantityPool(quantities: Quantity[]): QuantityPool {
     return listSearchKeys(amount, "any").some((key) => stacks.has(key));
   }
 
-  return { take, isIndexed, remaining };
+  return { takeQuantity, isIndexed, remaining };
 }

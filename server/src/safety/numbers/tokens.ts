@@ -8,7 +8,7 @@ export type Token = Omit<Term, "kind"> & {
   kind: Term["kind"] | "numeral";
   startIndex: number;
   endIndex: number;
-  /** What stands between the previous token and this one. */
+  /** The kind of separator between the previous token and this one. */
   link: "space" | "connector" | "other";
 };
 

@@ -1,14 +1,14 @@
 import type { Quantity } from "./quantities";
 import { createQuantityPool, type QuantityPool, type UnitRule } from "./quantity-pool";
 
-function matchWholes(
+function matchValues(
   pool: QuantityPool,
   otherPool: QuantityPool,
   unitRule: UnitRule,
   isIncluded: (quantity: Quantity) => boolean,
 ): void {
   for (const quantity of pool.remaining) {
-    if (isIncluded(quantity) && otherPool.take(quantity, unitRule)) {
+    if (isIncluded(quantity) && otherPool.takeQuantity(quantity, unitRule)) {
       pool.remaining.delete(quantity);
     }
   }
@@ -28,27 +28,27 @@ function matchParts(pool: QuantityPool, otherPool: QuantityPool): void {
     if (
       isDivisible &&
       amounts.every(otherPool.isIndexed) &&
-      amounts.every((amount) => otherPool.take(amount, "any"))
+      amounts.every((amount) => otherPool.takeQuantity(amount, "any"))
     ) {
       pool.remaining.delete(quantity);
     }
   }
 }
 
-/** Pairs equal quantities one to one, the surest first, and returns those that remain. */
+/** Pairs equal quantities one to one, by the strictest rule first, and returns those that remain. */
 export function findUnmatchedQuantities(
   sourceQuantities: Quantity[],
   targetQuantities: Quantity[],
 ): { missing: Set<Quantity>; added: Set<Quantity> } {
   const source = createQuantityPool(sourceQuantities);
   const target = createQuantityPool(targetQuantities);
-  matchWholes(source, target, "same", ({ form, units }) => form === "digits" && units.length > 0);
-  matchWholes(source, target, "same", ({ form, units }) => form !== "digits" && units.length > 0);
-  matchWholes(source, target, "any", ({ form }) => form === "digits");
-  matchWholes(target, source, "any", ({ form }) => form === "digits");
+  matchValues(source, target, "same", ({ form, units }) => form === "digits" && units.length > 0);
+  matchValues(source, target, "same", ({ form, units }) => form !== "digits" && units.length > 0);
+  matchValues(source, target, "any", ({ form }) => form === "digits");
+  matchValues(target, source, "any", ({ form }) => form === "digits");
   matchParts(source, target);
   matchParts(target, source);
-  matchWholes(source, target, "any", ({ form }) => form !== "digits");
+  matchValues(source, target, "any", ({ form }) => form !== "digits");
 
   // A translation may repeat a number of the source.
   const added = [...target.remaining].filter((quantity) => !source.isIndexed(quantity));
