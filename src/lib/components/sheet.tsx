@@ -65,6 +65,13 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: Props)
     return () => subscription.remove();
   }, [onClose]);
 
+  function handleDismiss(): void {
+    // An unmounted sheet reports the end of its closing animation, which must not close the next sheet.
+    if (modalRef.current) {
+      onClose();
+    }
+  }
+
   const content = (
     <View
       aria-hidden={!isTopSheet}
@@ -102,7 +109,7 @@ export function Sheet({ title, isFullHeight = false, onClose, children }: Props)
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}
-      onDismiss={onClose}
+      onDismiss={handleDismiss}
     >
       {isFullHeight ? (
         content
