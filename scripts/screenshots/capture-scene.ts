@@ -4,10 +4,11 @@ import { LOCALES, type AppLanguage } from "../../locales";
 import type { Display, Preview } from "../../tests/browser/preview";
 import { ANIMATION_DURATION_MS, type Scene } from "./scene";
 
-// A phone draws no focus ring. Chromium on Linux can fall back to a font with only some Tamil letters,
-// so a name in react-native-web's font stack is pointed at the full one.
+// A phone draws no focus ring, and its window does not scroll. Chromium on Linux can fall back to a
+// font with only some Tamil letters, so a name in the font stack points at the full one.
 const PHONE_STYLES = `
   * { outline: none }
+  #root { overflow: clip }
   @font-face { font-family: "Segoe UI"; src: local("NotoSansTamil-Regular"); unicode-range: U+0B80-0BFF }
 `;
 

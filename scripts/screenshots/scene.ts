@@ -6,7 +6,7 @@ import type { TestApi } from "../../tests/support/test-api";
 import type { TestClient } from "../../tests/support/test-client";
 
 /** Lets sheets and screen transitions finish. */
-export const ANIMATION_DURATION_MS = 600;
+export const ANIMATION_DURATION_MS = 900;
 
 export type SceneContext = {
   page: Page;

@@ -1,3 +1,4 @@
+import { countCharacters } from "@lehja/contract";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -25,6 +26,9 @@ import type { TranslationResult } from "@/src/lib/store/records";
 import { selectMode } from "@/src/lib/store/settings";
 
 import { BackTranslationBox } from "./back-translation-box";
+
+/** A longer result uses smaller type, so that it needs less scrolling. */
+const MAX_PHRASE_LENGTH = 200;
 
 export function ResultCard({ translation, isSaved }: TranslationResult): ReactElement {
   const { t } = useTranslation();
@@ -76,7 +80,7 @@ export function ResultCard({ translation, isSaved }: TranslationResult): ReactEl
           style={styles.text}
         >
           <FlaggedText
-            variant="translation"
+            variant={countCharacters(targetText) > MAX_PHRASE_LENGTH ? "large" : "translation"}
             text={targetText}
             language={targetLang}
             flags={flags}
