@@ -17,7 +17,7 @@ import { useAsyncAction } from "@/src/lib/hooks/use-async-action";
 import { getLogText } from "@/src/lib/log";
 import { closeScreen } from "@/src/lib/navigation";
 
-/** Stack frames are shared, but would bury the entries on screen. */
+/** The screen omits stack frames. The shared text includes them. */
 const STACK_FRAMES = /(\n +at .*)+/g;
 
 function LogReport({ logText }: { logText: string }): ReactElement {

@@ -26,7 +26,7 @@ async function openSignIn() {
 }
 
 describe("sign-in", () => {
-  test("accepts an untidy address and a code pasted with a space", async () => {
+  test("accepts an address with whitespace and capitals, and a code pasted with a space", async () => {
     await renderApp();
     await openSignIn();
 
@@ -111,7 +111,7 @@ describe("sign-in", () => {
 });
 
 describe("a session", () => {
-  test("refreshes its expired token unnoticed", async () => {
+  test("refreshes its expired token without an error", async () => {
     await renderApp({ plan: "pro_yearly", settings: { mode: "business" } });
     backend.clock.time = new Date(Date.now() + 2 * 60 * 60 * 1000);
 

@@ -186,9 +186,9 @@ describe("with the permission denied", () => {
 describe("the request", () => {
   test("compresses a detailed photo to about 500 KB, and leaves no temporary file", async () => {
     await renderApp();
-    const encode = (quality: number) => new Uint8Array(quality * 800_000);
+    const encodeJpeg = (quality: number) => new Uint8Array(quality * 800_000);
 
-    const request = await scanMenu({}, { encode, size: { width: 8192, height: 6144 } });
+    const request = await scanMenu({}, { encodeJpeg, size: { width: 8192, height: 6144 } });
 
     expect(request.byteCount).toBe(480_000);
     expect(cacheFiles.size).toBe(0);

@@ -168,7 +168,7 @@ describe("a suggestion on Translate", () => {
     expect(sentRequests).not.toContain("POST /translate");
   });
 
-  test("gives way to the draft's own translation", async () => {
+  test("is hidden once the draft is translated", async () => {
     await renderApp({ history: [{ sourceText: "Thank you very much" }] });
 
     await translateText("Thank you");

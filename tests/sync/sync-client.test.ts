@@ -31,7 +31,7 @@ beforeEach(async () => {
 });
 afterAll(() => api.close());
 
-async function syncInOrder(...devices: SyncDevice[]) {
+async function syncDevicesInOrder(...devices: SyncDevice[]) {
   for (const device of devices) {
     await device.runSync();
   }
@@ -52,7 +52,7 @@ test("delivers every field of a record", async () => {
   });
   await phone.saveTranslations([fullRecord]);
 
-  await syncInOrder(phone, tablet);
+  await syncDevicesInOrder(phone, tablet);
 
   expect(await tablet.listAll()).toContainEqual(fullRecord);
 });
@@ -60,7 +60,7 @@ test("delivers every field of a record", async () => {
 test("moves several pages in one sync", async () => {
   await phone.saveTranslations(createTestTranslations(450));
 
-  await syncInOrder(phone, tablet);
+  await syncDevicesInOrder(phone, tablet);
 
   expect(await tablet.listAll()).toHaveLength(451);
 });
@@ -78,7 +78,7 @@ test("pushes long texts in smaller pages", async () => {
 test("keeps an invalid record on the phone, and syncs the rest", async () => {
   await phone.saveTranslations([createTestTranslation({ sourceText: "a".repeat(2001) })]);
 
-  await syncInOrder(phone, tablet);
+  await syncDevicesInOrder(phone, tablet);
 
   expect(await tablet.listAll()).toMatchObject([record]);
   expect(await getSyncSummary(phone.database, phone)).toMatchObject({
@@ -90,7 +90,7 @@ test("keeps an invalid record on the phone, and syncs the rest", async () => {
 test("does not upload the records of another account on the same phone", async () => {
   await insertTranslation(phone.database, "other user", createTestTranslation());
 
-  await syncInOrder(phone, tablet);
+  await syncDevicesInOrder(phone, tablet);
 
   expect(await tablet.listAll()).toMatchObject([record]);
 });
@@ -125,7 +125,7 @@ test("sends nothing after the abort", async () => {
 });
 
 describe("with a record on both devices", () => {
-  beforeEach(() => syncInOrder(phone, tablet));
+  beforeEach(() => syncDevicesInOrder(phone, tablet));
 
   test("an idle sync sends one request and reports no change", async () => {
     const options = { sendRequest: vi.fn(tablet.sendRequest), onTranslationsChanged: vi.fn() };
@@ -139,7 +139,7 @@ describe("with a record on both devices", () => {
   test("an edit wins over the version that it saw, even with a clock a year behind", async () => {
     await editNote(tablet, "Platform 4", new Date("2025-03-01"));
 
-    await syncInOrder(tablet, phone);
+    await syncDevicesInOrder(tablet, phone);
 
     expect(await phone.listAll()).toMatchObject([
       { note: "Platform 4", updatedAt: "2026-03-01T10:00:00.001Z" },
@@ -151,7 +151,7 @@ describe("with a record on both devices", () => {
     await editNote(phone, "from the phone", time);
     await editNote(tablet, "from the tablet", time);
 
-    await syncInOrder(tablet, phone);
+    await syncDevicesInOrder(tablet, phone);
 
     expect(await phone.listAll()).toMatchObject([{ note: "from the tablet" }]);
   });
@@ -162,7 +162,7 @@ describe("with a record on both devices", () => {
     await saveExplanation(phone.database, key, explanation);
     await editNote(tablet, "Platform 4");
 
-    await syncInOrder(tablet, phone);
+    await syncDevicesInOrder(tablet, phone);
 
     expect(await findExplanation(phone.database, key)).toEqual(explanation);
   });
@@ -172,7 +172,7 @@ describe("after the restore of an older server backup", () => {
   let restoreBackup: () => Promise<void>;
 
   beforeEach(async () => {
-    await syncInOrder(phone, tablet);
+    await syncDevicesInOrder(phone, tablet);
     restoreBackup = await createServerBackup(api.dependencies.database, phone.ownerId);
   });
 
@@ -181,7 +181,7 @@ describe("after the restore of an older server backup", () => {
     await phone.runSync();
     await restoreBackup();
 
-    await syncInOrder(phone, tablet);
+    await syncDevicesInOrder(phone, tablet);
 
     expect(await tablet.listAll()).toHaveLength(2);
   });
@@ -191,7 +191,7 @@ describe("after the restore of an older server backup", () => {
     await phone.runSync();
     await restoreBackup();
 
-    await syncInOrder(phone, tablet);
+    await syncDevicesInOrder(phone, tablet);
 
     expect(await tablet.listAll()).toEqual([]);
   });
@@ -202,7 +202,7 @@ describe("after the restore of an older server backup", () => {
     await restoreBackup();
     await tablet.saveTranslations(createTestTranslations(5));
 
-    await syncInOrder(tablet, phone, tablet);
+    await syncDevicesInOrder(tablet, phone, tablet);
 
     expect(await phone.listAll()).toHaveLength(8);
     expect(await tablet.listAll()).toHaveLength(8);

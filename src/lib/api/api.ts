@@ -36,16 +36,16 @@ const INFERENCE_TIMEOUT_MS = 75_000;
 type CountedCall = { idempotencyKey: string; signal: AbortSignal };
 
 export type Api = {
-  translate: (request: TranslateRequest, call: CountedCall) => Promise<TranslateResponse>;
-  explain: (request: ExplainRequest, signal: AbortSignal) => Promise<Explanation>;
-  transcribe: (
+  translateText: (request: TranslateRequest, call: CountedCall) => Promise<TranslateResponse>;
+  explainTranslation: (request: ExplainRequest, signal: AbortSignal) => Promise<Explanation>;
+  transcribeAudio: (
     audio: BinaryBody,
     query: TranscribeQuery,
     signal: AbortSignal,
   ) => Promise<TranscribeResponse>;
-  speak: (request: SpeakRequest, signal: AbortSignal) => Promise<BinaryBody>;
-  scan: (image: BinaryBody, query: ScanQuery, call: CountedCall) => Promise<ScanResponse>;
-  sync: (request: SyncRequest) => Promise<SyncResponse>;
+  synthesizeSpeech: (request: SpeakRequest, signal: AbortSignal) => Promise<BinaryBody>;
+  scanImage: (image: BinaryBody, query: ScanQuery, call: CountedCall) => Promise<ScanResponse>;
+  syncChanges: (request: SyncRequest) => Promise<SyncResponse>;
   requestCode: (email: string) => Promise<void>;
   verifyCode: (email: string, code: string) => Promise<Tokens>;
   revokeSession: () => Promise<void>;
@@ -92,7 +92,7 @@ const ACCOUNT_CALL = {
 
 export function createApi(session: Session): Api {
   return {
-    translate: (json, call) =>
+    translateText: (json, call) =>
       session.sendRequest({
         ...INFERENCE_CALL,
         ...getCountedOptions(call),
@@ -100,7 +100,7 @@ export function createApi(session: Session): Api {
         json,
         parseBody: createJsonParser(translateResponseSchema),
       }),
-    explain: (json, signal) =>
+    explainTranslation: (json, signal) =>
       session.sendRequest({
         ...INFERENCE_CALL,
         path: "/explain",
@@ -108,7 +108,7 @@ export function createApi(session: Session): Api {
         signals: [signal],
         parseBody: createJsonParser(explanationSchema),
       }),
-    transcribe: (upload, query, signal) =>
+    transcribeAudio: (upload, query, signal) =>
       session.sendRequest({
         ...INFERENCE_CALL,
         path: "/transcribe",
@@ -117,7 +117,7 @@ export function createApi(session: Session): Api {
         signals: [signal],
         parseBody: createJsonParser(transcribeResponseSchema),
       }),
-    speak: (json, signal) =>
+    synthesizeSpeech: (json, signal) =>
       session.sendRequest({
         ...INFERENCE_CALL,
         path: "/speak",
@@ -125,7 +125,7 @@ export function createApi(session: Session): Api {
         signals: [signal],
         parseBody: parseAudioBody,
       }),
-    scan: (upload, query, call) =>
+    scanImage: (upload, query, call) =>
       session.sendRequest({
         ...INFERENCE_CALL,
         ...getCountedOptions(call),
@@ -134,7 +134,7 @@ export function createApi(session: Session): Api {
         upload,
         parseBody: createJsonParser(scanResponseSchema),
       }),
-    sync: (json) =>
+    syncChanges: (json) =>
       session.sendRequest({
         method: "POST",
         path: "/sync",

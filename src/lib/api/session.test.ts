@@ -43,7 +43,7 @@ test("parallel calls on an expired session succeed after one refresh", async () 
 
   await Promise.all(
     ["One", "Two", "Three"].map((text) =>
-      api.speak({ text, lang: "en", voice: "standard" }, signal),
+      api.synthesizeSpeech({ text, lang: "en", voice: "standard" }, signal),
     ),
   );
 

@@ -42,7 +42,7 @@ function submitPhoto(photo: Photo, signal: AbortSignal): ScanThunk {
 
     try {
       const image = { bytes: await fileStorage.readFile(photo.uri), contentType: "image/jpeg" };
-      const { detectedLang, left, ...content } = await api.scan(image, query, {
+      const { detectedLang, left, ...content } = await api.scanImage(image, query, {
         idempotencyKey,
         signal,
       });

@@ -21,7 +21,7 @@ export function loadExplanation(
       return stored;
     }
     const { sourceText, sourceLang, targetText, targetLang, mode } = translation;
-    const explanation = await api.explain(
+    const explanation = await api.explainTranslation(
       { sourceText, sourceLang, targetText, targetLang, mode, homeLang },
       signal,
     );

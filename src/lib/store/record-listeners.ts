@@ -21,11 +21,16 @@ function reloadShownResult(): AppThunk {
     if (!result?.isSaved) {
       return;
     }
-    const stored = await dispatch(loadTranslation(result.translation.id));
-    const shown = getState().translation.result?.translation;
-    if (shown?.id === result.translation.id && shown.updatedAt !== stored?.updatedAt) {
+    const storedTranslation = await dispatch(loadTranslation(result.translation.id));
+    const shownTranslation = getState().translation.result?.translation;
+    if (
+      shownTranslation?.id === result.translation.id &&
+      shownTranslation.updatedAt !== storedTranslation?.updatedAt
+    ) {
       dispatch(
-        stored ? resultChanged({ translation: stored, isSaved: true }) : translationCleared(),
+        storedTranslation
+          ? resultChanged({ translation: storedTranslation, isSaved: true })
+          : translationCleared(),
       );
     }
   };
@@ -34,9 +39,9 @@ function reloadShownResult(): AppThunk {
 function reloadVoiceTurns(): AppThunk {
   return async (dispatch, getState) => {
     for (const { translation } of getState().voice.turns.filter(({ isSaved }) => isSaved)) {
-      const stored = await dispatch(loadTranslation(translation.id));
-      if (translation.updatedAt !== stored?.updatedAt) {
-        dispatch(stored ? turnEdited(stored) : turnDeleted(translation.id));
+      const storedTranslation = await dispatch(loadTranslation(translation.id));
+      if (translation.updatedAt !== storedTranslation?.updatedAt) {
+        dispatch(storedTranslation ? turnEdited(storedTranslation) : turnDeleted(translation.id));
       }
     }
   };
@@ -48,8 +53,8 @@ function closeDeletedScan(): AppThunk {
     if (result?.translationId === undefined) {
       return;
     }
-    const stored = await dispatch(loadTranslation(result.translationId));
-    if (stored === null && getState().camera.result === result) {
+    const storedTranslation = await dispatch(loadTranslation(result.translationId));
+    if (storedTranslation === null && getState().camera.result === result) {
       dispatch(scanCleared());
     }
   };

@@ -39,7 +39,7 @@ function playServerVoice(
     let audio: Uint8Array<ArrayBuffer>;
     dispatch(downloadStarted());
     try {
-      audio = (await api.speak(request, downloadSignal)).bytes;
+      audio = (await api.synthesizeSpeech(request, downloadSignal)).bytes;
     } catch (error) {
       if (!signal.aborted && toFailure(error).code !== "language_unsupported") {
         dispatch(serverVoiceFailed(Date.now()));
@@ -86,7 +86,7 @@ export function listSpeechSources(
       sources.push(() => speakWithPhoneVoice(text, phoneVoice, signal));
     }
     if (device.isOnline) {
-      // With no other voice left, the server gets all the time that it needs.
+      // With no fallback voice, only the request's own timeout applies.
       sources.push(() => dispatch(playServerVoice(request, signal)));
     }
     return sources;

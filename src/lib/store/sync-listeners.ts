@@ -32,7 +32,7 @@ function attemptSync(ownerId: string, signal: AbortSignal): AppThunk<Promise<boo
       await syncRecords({
         database,
         ownerId,
-        sendRequest: api.sync,
+        sendRequest: api.syncChanges,
         signal,
         onTranslationsChanged: () => dispatch(recordsChanged()),
       });

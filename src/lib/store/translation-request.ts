@@ -58,7 +58,7 @@ export function requestTranslation(
       previous && shallowEqual(previous.request, request) ? previous.idempotencyKey : randomUUID();
 
     dispatch(attemptStarted({ request, idempotencyKey }));
-    const response = await api.translate(request, { idempotencyKey, signal });
+    const response = await api.translateText(request, { idempotencyKey, signal });
     dispatch(attemptAnswered());
     dispatch(remainingCountReceived(response.left));
 

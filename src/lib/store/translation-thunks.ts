@@ -41,7 +41,7 @@ export function requestBackTranslation(): AppThunk {
     const targetLang = getBaseTag(translation.sourceLang);
     dispatch(backTranslationChanged({ status: "loading" }));
     try {
-      const { targetText, flags } = await api.translate(
+      const { targetText, flags } = await api.translateText(
         {
           text: translation.targetText,
           sourceLang: translation.targetLang,

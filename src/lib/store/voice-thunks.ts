@@ -95,7 +95,7 @@ function transcribeRecording(bytes: Uint8Array<ArrayBuffer>, signal: AbortSignal
     const pair = languages.text;
     dispatch(recordingEnded());
     try {
-      const transcript = await api.transcribe(
+      const transcript = await api.transcribeAudio(
         { bytes, contentType: RECORDING_CONTENT_TYPE },
         { sourceLang: pair.sourceLang, hintLang: pair.targetLang, homeLang: settings.homeLang },
         signal,

@@ -168,7 +168,7 @@ export function selectCanTranscribeSource({ languages }: RootState): boolean {
   return sourceLang === DETECT || canTranscribeLanguage(sourceLang);
 }
 
-/** Returns false if a recording could not be transcribed, so that no one speaks in vain. */
+/** Returns false if transcription is known to be unavailable before recording starts. */
 export function selectCanStartTurn(state: RootState): boolean {
   return state.device.isOnline && selectCanTranscribeSource(state);
 }

@@ -39,17 +39,20 @@ function getOverlapRatio(a: Interval, b: Interval): number {
  * at the middle of each overlap with `neighbors`, on the axis that loses less. Nested boxes stay.
  */
 export function trimOverlaps(bbox: BoundingBox, neighbors: BoundingBox[]): BoundingBox {
-  const own = toIntervals(bbox);
+  const original = toIntervals(bbox);
   const trimmed = toIntervals(bbox);
   for (const other of neighbors.map(toIntervals)) {
-    const ratios = { x: getOverlapRatio(own.x, other.x), y: getOverlapRatio(own.y, other.y) };
+    const ratios = {
+      x: getOverlapRatio(original.x, other.x),
+      y: getOverlapRatio(original.y, other.y),
+    };
     const axis = ratios.x < ratios.y ? "x" : "y";
     if (ratios[axis] > 0 && ratios[axis] < 1) {
       const interval = trimmed[axis];
-      if (own[axis].start < other[axis].start) {
-        interval.end = Math.min(interval.end, (other[axis].start + own[axis].end) / 2);
+      if (original[axis].start < other[axis].start) {
+        interval.end = Math.min(interval.end, (other[axis].start + original[axis].end) / 2);
       } else {
-        interval.start = Math.max(interval.start, (own[axis].start + other[axis].end) / 2);
+        interval.start = Math.max(interval.start, (original[axis].start + other[axis].end) / 2);
       }
     }
   }

@@ -31,7 +31,7 @@ const MENU_SCAN: ScanResponse = {
 
 export function loadPhoto(fileName = "peanut-label.jpg"): FakePhoto {
   const bytes = new Uint8Array(readFileSync(`tests/fixtures/scans/${fileName}`));
-  return { encode: () => bytes, size: { width: 1200, height: 400 } };
+  return { encodeJpeg: () => bytes, size: { width: 1200, height: 400 } };
 }
 
 /** Answers the next scan without OCR. Resolves with the request once the app has sent it. */

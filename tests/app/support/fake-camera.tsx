@@ -12,7 +12,7 @@ import { cacheFiles } from "./fake-storage";
 
 export type FakePhoto = {
   /** Returns the file that the photo is encoded to at a JPEG `quality` from 0 to 1. */
-  encode: (quality: number) => Uint8Array<ArrayBuffer>;
+  encodeJpeg: (quality: number) => Uint8Array<ArrayBuffer>;
   /** The size of the upright pixels. Null for a file that is no image. */
   size: Size | null;
   /** What the camera claims. By default it is `size`. */
@@ -43,7 +43,7 @@ export function resetCamera() {
 
 function writePhoto(photo: FakePhoto, quality = 1) {
   const uri = `file:///cache/${randomUUID()}.jpg`;
-  cacheFiles.set(uri, photo.encode(quality));
+  cacheFiles.set(uri, photo.encodeJpeg(quality));
   return uri;
 }
 

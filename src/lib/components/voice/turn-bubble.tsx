@@ -88,7 +88,7 @@ export const TurnBubble = memo(function TurnBubble({ turn }: { turn: VoiceTurn }
 
   function openInTranslate(): void {
     actions.openInTranslate(translation);
-    // That action takes the translation to be in History.
+    // `actions.openInTranslate` sets `isSaved` to true.
     dispatch(resultChanged({ translation, isSaved }));
   }
 
