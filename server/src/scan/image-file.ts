@@ -15,7 +15,7 @@ const MAX_MODEL_SIDE = 1280;
 // The cache would keep users' images in memory after their scans.
 sharp.cache(false);
 
-function rejectUndecodable(cause: unknown): never {
+function throwDecodingError(cause: unknown): never {
   throw new ApiError("unsupported_media", "the body is not an image, or is truncated", { cause });
 }
 
@@ -26,7 +26,7 @@ export async function assertSupportedImage(file: Uint8Array): Promise<void> {
   }
   const { format, width, height } = await sharp(file, { limitInputPixels: false })
     .metadata()
-    .catch(rejectUndecodable);
+    .catch(throwDecodingError);
   if (!FORMATS.includes(format)) {
     throw new ApiError("unsupported_media", `format ${format} is not one of ${FORMATS.join(", ")}`);
   }
@@ -47,7 +47,7 @@ export async function decodeImage(file: Uint8Array): Promise<RgbImage> {
   const { data, info } = await openUprightImage(file, MAX_OCR_SIDE)
     .raw()
     .toBuffer({ resolveWithObject: true })
-    .catch(rejectUndecodable);
+    .catch(throwDecodingError);
   return { width: info.width, height: info.height, pixels: data };
 }
 

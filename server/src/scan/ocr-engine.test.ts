@@ -77,15 +77,30 @@ test("reads the digits and the Latin unit of a Hindi dose exactly", async () => 
   ]);
 });
 
-test("never reads the rupee sign as a digit", async () => {
+test("reads the rupee sign of each price", async () => {
   expect(await readTexts(readScanFixture("price-list.png"), "en")).toEqual([
-    "Masala dosa 120",
-    "Paneer tikka 275",
-    "Filter coffee 40",
+    "Masala dosa ₹120",
+    "Paneer tikka ₹275",
+    "Filter coffee ₹40",
   ]);
 });
 
-test("reads light text on a dark ground", async () => {
+test("never reads ½ as a whole number", async () => {
+  expect(await readTexts(readScanFixture("half-doses.png"), "en")).toEqual([
+    "Take [?] tablet if needed",
+    "1/2-0-[?]",
+    "12-0-12",
+  ]);
+});
+
+test("reads the Bengali price ৪০, which looks like 80", async () => {
+  expect(await readTexts(readScanFixture("bengali-prices.png"), "bn")).toEqual([
+    "মাছের ঝোল ১৫০",
+    "মিষ্টি দই ৪০",
+  ]);
+});
+
+test("reads light text on a dark background", async () => {
   expect(await readTexts(readScanFixture("light-on-dark.png"), "hi")).toEqual(["प्रवेश निषेध"]);
 });
 

@@ -60,6 +60,22 @@ test("joins each price to the nearest item in its row", () => {
   expect(texts).toEqual(["Masala tea 20", "Filter coffee 35"]);
 });
 
+test("joins a price in Devanagari digits to its item", () => {
+  const texts = groupTexts(createLine("मसाला चाय", 0, 0, 150), createLine("₹२०", 200, 0, 30));
+
+  expect(texts).toEqual(["मसाला चाय ₹२०"]);
+});
+
+test("keeps a masked number only where it joins other text", () => {
+  const texts = groupTexts(
+    createLine("Masala tea", 0, 0, 150),
+    createLine("[?]", 200, 0, 30),
+    createLine("[?]", 200, 200, 30),
+  );
+
+  expect(texts).toEqual(["Masala tea [?]"]);
+});
+
 test("joins a price between two rows to neither", () => {
   const texts = groupTexts(
     createLine("Masala tea", 0, 0, 150),

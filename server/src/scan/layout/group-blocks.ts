@@ -18,6 +18,7 @@ type Size = { width: number; height: number };
 const IMAGE_FRAME: Frame = { center: { x: 0, y: 0 }, angle: 0 };
 /** Fractions are multiples of a power of two, so that `x + width` is exact and at most 1. */
 const FRACTION_STEP_COUNT = 2048;
+const ALPHANUMERIC = /[\p{L}\p{N}]/u;
 
 function sortByAxis(lines: TextLine[], frame: Frame, axis: "x" | "y"): TextLine[] {
   const getPosition = ({ region }: TextLine): number => toFramePoint(frame, region.center)[axis];
@@ -36,7 +37,7 @@ function getBoundingBox(regions: LineRegion[], { width, height }: Size): Boundin
   return [x, y, toFraction(right, width) - x, toFraction(bottom, height) - y];
 }
 
-/** Groups `lines` into blocks, in reading order. */
+/** Groups `lines` into blocks, in reading order. A masked number on its own forms no block. */
 export function groupBlocks(lines: TextLine[], imageSize: Size): TextBlock[] {
   // "Left" and "top" follow the longest line. Vertical Japanese thus reads from the right.
   const regionsByLength = lines.map(({ region }) => region).sort((a, b) => b.length - a.length);
@@ -52,5 +53,7 @@ export function groupBlocks(lines: TextLine[], imageSize: Size): TextBlock[] {
     };
   });
   const isRightToLeft = findMainScript(lines.flatMap(({ text }) => splitWords(text))) === "Arab";
-  return sortInReadingOrder(blocks, isRightToLeft).map(({ text, bbox }) => ({ text, bbox }));
+  return sortInReadingOrder(blocks, isRightToLeft)
+    .filter(({ text }) => ALPHANUMERIC.test(text))
+    .map(({ text, bbox }) => ({ text, bbox }));
 }

@@ -13,7 +13,7 @@ const MAX_PARAGRAPH_LENGTH = 600;
 const MIN_WRAPPED_ASPECT_RATIO = 8;
 const MIN_WRAPPED_WIDTH_SHARE = 0.8;
 
-const ENDS_WITH_PRICE = /\d ?[\p{Sc}円元원]?$/u;
+const ENDS_WITH_PRICE = /\p{Nd} ?[\p{Sc}円元원]?$/u;
 const ENDS_WITH_BROKEN_WORD = /\p{L}-$/u;
 const ENDS_IN_UNSPACED_SCRIPT = /[\p{scx=Han}\p{scx=Hiragana}\p{scx=Katakana}\p{sc=Thai}]$/u;
 

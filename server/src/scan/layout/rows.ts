@@ -9,6 +9,7 @@ import {
   type TextLine,
 } from "../ocr/line-region";
 import { getQuantile } from "../ocr/statistics";
+import { NUMBER_MASK } from "../ocr/uncertain-numbers";
 
 /** `isTableRow` is true for an item that was joined to its price or quantity. */
 export type Row = TextLine & { isTableRow?: boolean };
@@ -23,8 +24,12 @@ const MAX_EXTRAPOLATION = 3;
 const MAX_HEIGHT_RATIO = 1.5;
 const MIN_ANGLE_COSINE = Math.cos(Math.PI / 12);
 
-/** A price or a quantity: "₹120", "8.2 g", "950円". */
-const AMOUNT = /^\D{0,4}\d[\d\s.,:/-]*\D{0,4}$/u;
+/** A price or a quantity: "₹120", "8.2 g", "950円", "৪০". */
+const AMOUNT = /^\P{Nd}{0,4}\p{Nd}[\p{Nd}\s.,:/-]*\P{Nd}{0,4}$/u;
+
+function isAmount({ text }: TextLine): boolean {
+  return AMOUNT.test(text.replaceAll(NUMBER_MASK, "0"));
+}
 
 /**
  * Returns the position of `other` along (x) and across (y) the direction of `region`, or undefined
@@ -54,7 +59,7 @@ function continuesRow({ region: row }: Row, line: TextLine, pageAngle: number): 
     return false;
   }
   const gap = (offset.x - (row.length + line.region.length) / 2) / row.height;
-  if (AMOUNT.test(line.text)) {
+  if (isAmount(line)) {
     return gap <= MAX_EXTRAPOLATION * getAspectRatio(row);
   }
   // Two long lines side by side are two columns.
@@ -67,7 +72,7 @@ function appendToRow(row: Row, line: TextLine): Row {
   return {
     text: isRightToLeft ? `${line.text} ${row.text}` : `${row.text} ${line.text}`,
     region: joinRegions(row.region, line.region),
-    isTableRow: AMOUNT.test(line.text),
+    isTableRow: isAmount(line),
   };
 }
 

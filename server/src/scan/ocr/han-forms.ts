@@ -20,8 +20,8 @@ function findLocale(imageText: string, sourceLang: string): Locale | undefined {
   if (script === "Jpan" || KANA_PAIR.test(imageText)) {
     return "jp";
   }
-  const looksTraditional = countHanVariants(imageText).Hant >= MIN_TRADITIONAL_COUNT;
-  return script === "Hant" || (script !== "Hans" && looksTraditional) ? "tw" : undefined;
+  const hasTraditionalForms = countHanVariants(imageText).Hant >= MIN_TRADITIONAL_COUNT;
+  return script === "Hant" || (script !== "Hans" && hasTraditionalForms) ? "tw" : undefined;
 }
 
 /** A converter takes about 50 MB, so it is loaded only when a scan needs it. */

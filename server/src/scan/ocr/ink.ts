@@ -76,7 +76,7 @@ function belongsToLine(
 }
 
 /** Erases the connected components of `ink` that are not part of the line. */
-function eraseClutter(ink: Mat, lineBox: Rect, style: InkStyle): void {
+function eraseUnrelatedComponents(ink: Mat, lineBox: Rect, style: InkStyle): void {
   using mask = new cv.Mat();
   cv.threshold(ink, mask, 127, 255, cv.THRESH_BINARY);
   using labels = new cv.Mat();
@@ -140,7 +140,7 @@ export function extractInk(crop: Mat, lineBox: Rect, style: InkStyle): Mat {
   const threshold = Math.max(1, cv.threshold(core, binaryCore, 0, 255, cv.THRESH_OTSU));
   ink.convertTo(ink, cv.CV_8U, 255 / threshold, -255 / 2);
 
-  eraseClutter(ink, lineBox, style);
+  eraseUnrelatedComponents(ink, lineBox, style);
   if (style.removesSlant) {
     removeSlant(ink);
   }

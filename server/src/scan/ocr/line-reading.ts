@@ -5,7 +5,7 @@ import { isInScript } from "../../detection/scripts";
 import { createLineImage, LINE_HEIGHT, type LineImage } from "./line-image";
 import { isVertical, type LineRegion } from "./line-region";
 import { mergeHanReadings } from "./merge-han";
-import { DISTINCTLY_LATIN, mergeMixedScripts } from "./merge-mixed-scripts";
+import { isDistinctlyLatin, mergeMixedScripts } from "./merge-mixed-scripts";
 import type { OcrLanguages } from "./ocr-task";
 import type { PaddleRecognizer } from "./paddle-recognizer";
 import { VERTICAL_JAPANESE_MODEL, type TesseractModel } from "./tesseract-models";
@@ -46,17 +46,20 @@ const MAX_UNREAD_COLUMN_COUNT = LINE_HEIGHT / 4;
 const LETTER_UNKNOWN_TO_PADDLE = /[^\P{L}\p{sc=Latin}\p{sc=Han}]/u;
 
 /** PaddleOCR skips the letters that it does not know, so their ink lies outside its characters. */
-function countUnreadColumns({ inkColumns }: LineImage, characters: Token[]): number {
-  return inkColumns.filter((x) => !characters.some(({ left, right }) => left <= x && x <= right))
-    .length;
+export function findUnreadColumns({ inkColumns }: LineImage, characters: Token[]): number[] {
+  return inkColumns.filter((x) => !characters.some(({ left, right }) => left <= x && x <= right));
+}
+
+export function scorePaddleReading(image: LineImage, characters: Token[]): number {
+  const unreadCount = findUnreadColumns(image, characters).length;
+  return getConfidence(characters) * (1 - unreadCount / Math.max(1, image.inkColumns.length));
 }
 
 export async function readWithPaddle(context: ReadingContext, region: LineRegion): Promise<Line> {
   context.throwIfCancelled();
   const image = createLineImage(context.image, region);
   const tokens = await context.recognizeWithPaddle(image);
-  const unreadShare = countUnreadColumns(image, tokens) / Math.max(1, image.inkColumns.length);
-  const score = getConfidence(tokens) * (1 - unreadShare);
+  const score = scorePaddleReading(image, tokens);
   return { region, image, paddleCharacters: tokens, tokens, score };
 }
 
@@ -64,9 +67,9 @@ export async function readWithPaddle(context: ReadingContext, region: LineRegion
 function mayBeInScript({ image, paddleCharacters }: Line, { script }: TesseractModel): boolean {
   const text = joinTokens(paddleCharacters);
   return (
-    countUnreadColumns(image, paddleCharacters) > MAX_UNREAD_COLUMN_COUNT ||
+    findUnreadColumns(image, paddleCharacters).length > MAX_UNREAD_COLUMN_COUNT ||
     groupIntoWords(paddleCharacters).some(({ confidence }) => confidence < RELIABLE_SCORE) ||
-    (script === "Cyrl" && isInScript(text, "Latn") && !DISTINCTLY_LATIN.test(text)) ||
+    (script === "Cyrl" && isInScript(text, "Latn") && !isDistinctlyLatin(text)) ||
     (script === "Jpan" && isInScript(text, "Jpan"))
   );
 }

@@ -1,10 +1,9 @@
 import { isInScript } from "../../detection/scripts";
 import { alignReadings } from "./align-readings";
 import { ASCII_TEXT } from "./merge-mixed-scripts";
-import { getConfidence, joinTokens, type Token } from "./tokens";
+import { getConfidence, hasLowConfidence, joinTokens, type Token } from "./tokens";
 
 const MIN_PADDLE_CONFIDENCE = 0.8;
-const MIN_TESSERACT_CONFIDENCE = 0.6;
 
 function isHan({ text }: Token): boolean {
   return isInScript(text, "Hans");
@@ -24,17 +23,15 @@ function resolveConflict(paddle: Token[], tesseract: Token[]): Token[] {
   if (isAscii && getConfidence(paddle) >= MIN_PADDLE_CONFIDENCE) {
     return paddle;
   }
-  const doubtful = tesseract.filter(
-    (token) => isHan(token) && token.confidence < MIN_TESSERACT_CONFIDENCE,
-  );
+  const lowConfidenceTokens = tesseract.filter((token) => isHan(token) && hasLowConfidence(token));
   const substitutes = paddle.filter(
     (token) => isHan(token) && token.confidence >= MIN_PADDLE_CONFIDENCE,
   );
   // PaddleOCR skips a character that it does not know, so only equal counts can be paired.
-  if (substitutes.length !== doubtful.length) {
+  if (substitutes.length !== lowConfidenceTokens.length) {
     return tesseract;
   }
-  return tesseract.map((token) => substitutes[doubtful.indexOf(token)] ?? token);
+  return tesseract.map((token) => substitutes[lowConfidenceTokens.indexOf(token)] ?? token);
 }
 
 /**

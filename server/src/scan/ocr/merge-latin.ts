@@ -8,6 +8,9 @@ const MIN_LETTER_CONFIDENCE = 0.75;
 const CERTAIN_SPACE_PROBABILITY = 0.3;
 const POSSIBLE_SPACE_PROBABILITY = 0.002;
 const NON_ASCII_LETTER = /[^\P{L}\p{ASCII}]/u;
+const SINGLE_DIGIT = /^\d$/;
+/** The Latin models are confident of "¥" for ₹, "pg" for μg and "14" for ½, which PaddleOCR reads as 1/2. */
+const UNKNOWN_TO_TESSERACT = /[₹μ]|\/\d/;
 
 /** A space needs one recognizer to be sure of it, or both to see it. */
 function hasAgreedSpace(paddle: Token, tesseract: Token): boolean {
@@ -30,11 +33,19 @@ function mergeSameLetter(paddle: Token, tesseract: Token): Token {
 
 /** Chooses between two different readings of the same part of a line. Either may be empty. */
 function resolveConflict(paddle: Token[], tesseract: Token[]): Token[] {
+  if (UNKNOWN_TO_TESSERACT.test(joinTokens(paddle))) {
+    return paddle;
+  }
   const confidence = getConfidence(tesseract);
   // PaddleOCR is confident of "B" for "ß", since it has no better letter.
   const isTesseractBetter =
     confidence > getConfidence(paddle) || NON_ASCII_LETTER.test(joinTokens(tesseract));
-  return confidence >= MIN_LETTER_CONFIDENCE && isTesseractBetter ? tesseract : paddle;
+  if (confidence < MIN_LETTER_CONFIDENCE || !isTesseractBetter) {
+    return paddle;
+  }
+  // A digit where PaddleOCR read nothing may be a sign that Tesseract lacks: "220" for ₹20.
+  const isInsertedDigit = paddle.length === 0 && SINGLE_DIGIT.test(joinTokens(tesseract));
+  return isInsertedDigit ? tesseract.map((token) => ({ ...token, confidence: 0 })) : tesseract;
 }
 
 /**

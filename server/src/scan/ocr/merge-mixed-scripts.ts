@@ -1,4 +1,4 @@
-import { getConfidence, groupIntoWords, joinTokens, type Token } from "./tokens";
+import { getConfidence, groupIntoWords, hasLowConfidence, joinTokens, type Token } from "./tokens";
 
 const MIN_PADDLE_CONFIDENCE = 0.8;
 const MIN_TESSERACT_CONFIDENCE = 0.7;
@@ -8,8 +8,17 @@ const MIN_OVERLAP_SHARE = 0.6;
 export const LATIN_WORD = /[A-Za-z]{2}/;
 export const ASCII_TEXT = /^\p{ASCII}+$/u;
 const CYRILLIC = /\p{sc=Cyrillic}/u;
-/** Latin letters that PaddleOCR does not write in place of a Cyrillic one. */
-export const DISTINCTLY_LATIN = /[DFGIJLQSVZdfgijlqsvz]/;
+/** Latin letters that PaddleOCR seldom writes in place of a Cyrillic one. */
+const DISTINCTLY_LATIN_LETTER = /[DFGIJLQSVZdfgijlqsvz]/;
+/** PaddleOCR reads some lower-case Cyrillic letters as capitals: "LeHa" for Цена. */
+const CYRILLIC_CASE_PATTERN = /[a-z][BHIKMT]/;
+/** PaddleOCR reads it as 8. */
+const BENGALI_FOUR = "৪";
+
+/** Returns true if PaddleOCR's reading `text` cannot be of Cyrillic letters. */
+export function isDistinctlyLatin(text: string): boolean {
+  return DISTINCTLY_LATIN_LETTER.test(text) && !CYRILLIC_CASE_PATTERN.test(text);
+}
 
 function isWithin(word: Token, outer: Token): boolean {
   const overlap = Math.min(word.right, outer.right) - Math.max(word.left, outer.left);
@@ -26,11 +35,24 @@ function isPaddleBetter(paddleWord: Token, tesseractWords: Token[]): boolean {
     return LATIN_WORD.test(paddleWord.text) || paddleWord.text.length >= text.length;
   }
   if (CYRILLIC.test(text)) {
-    return DISTINCTLY_LATIN.test(paddleWord.text);
+    return isDistinctlyLatin(paddleWord.text);
   }
   return (
-    LATIN_WORD.test(paddleWord.text) || getConfidence(tesseractWords) < MIN_TESSERACT_CONFIDENCE
+    LATIN_WORD.test(paddleWord.text) ||
+    (getConfidence(tesseractWords) < MIN_TESSERACT_CONFIDENCE && !text.includes(BENGALI_FOUR))
   );
+}
+
+/** Gives a low-confidence `word` PaddleOCR's confidence, if PaddleOCR read the same digits there. */
+function confirmDigits(word: Token, paddleCharacters: Token[]): Token {
+  const paddleDigits = paddleCharacters.filter(
+    ({ text, left, right }) => /\d/.test(text) && left < word.right && right > word.left,
+  );
+  const isConfirmed =
+    paddleDigits.map(({ text }) => text).join("") === word.text.replace(/\P{Nd}/gu, "");
+  return hasLowConfidence(word) && isConfirmed
+    ? { ...word, confidence: Math.max(word.confidence, getConfidence(paddleDigits)) }
+    : word;
 }
 
 /**
@@ -50,5 +72,7 @@ export function mergeMixedScripts(paddleCharacters: Token[], tesseractWords: Tok
       });
     }
   }
-  return tesseractWords.flatMap((word) => replacements.get(word) ?? [word]);
+  return tesseractWords.flatMap(
+    (word) => replacements.get(word) ?? confirmDigits(word, paddleCharacters),
+  );
 }

@@ -26,7 +26,9 @@ describe.each([
       ["takes a letter that PaddleOCR lacks", "StraBe", "Straße", 0.9, "Straße"],
       ["keeps a word whole after a missed letter", "de outarde", "de moutarde", 0.9, "de moutarde"],
       ["keeps a decimal point that Tesseract missed", "2.5 ml", "25 ml", 0.9, "2.5 ml"],
-      ["ignores Tesseract's doubtful letters", "peanut", "pcamut", 0.4, "peanut"],
+      ["ignores Tesseract's low-confidence letters", "peanut", "pcamut", 0.4, "peanut"],
+      ["keeps the micro sign", "500 μg", "500 pg", 1, "500 μg"],
+      ["keeps a fraction", "1/2 tablet", "14 tablet", 1, "1/2 tablet"],
     ] as const,
   },
   {
@@ -35,12 +37,14 @@ describe.each([
       ["takes a Latin unit from PaddleOCR", "     500 mg", "गोली 500 09", 0.8, "गोली 500 mg"],
       ["keeps a letter that looks like a digit", "   3", "চা ও জল", 0.9, "চা ও জল"],
       ["keeps Cyrillic that looks like Latin", "KACCA", "КАССА", 0.9, "КАССА"],
+      ["keeps Cyrillic that PaddleOCR reads in mixed case", "LeHa", "Цена", 0.9, "Цена"],
+      ["keeps a Bengali 4, which looks like 8", "   80", "চা ৪০", 0.65, "চা ৪০"],
     ] as const,
   },
   {
     merge: mergeHanReadings,
     cases: [
-      ["replaces a doubtful character", "小麦 含", "小雪を含む", 0.1, "小麦を含む"],
+      ["replaces a low-confidence character", "小麦 含", "小雪を含む", 0.1, "小麦を含む"],
       ["keeps a decimal point that Tesseract missed", "9.6克", "96克", 0.9, "9.6克"],
       ["keeps a character that PaddleOCR skipped", " 前", "駅前", 0.1, "駅前"],
     ] as const,
@@ -52,4 +56,13 @@ describe.each([
 
     expect(joinTokens(merge(paddleCharacters, tesseractWords))).toBe(expectedText);
   });
+});
+
+test("mergeLatinReadings gives no confidence to a digit that only Tesseract read", () => {
+  const paddleCharacters = createTokens("Tea  50", /\S/g, 0.99);
+  const tesseractWords = createTokens("Tea 250", /\S+/g, 0.9);
+
+  const tokens = mergeLatinReadings(paddleCharacters, tesseractWords);
+
+  expect(tokens.find(({ text }) => text === "2")?.confidence).toBe(0);
 });

@@ -1,6 +1,8 @@
 import { DETECT } from "@lehja/contract";
 
+import { rereadBengaliNumbers } from "./bengali-numbers";
 import { readCleanLines } from "./body-text";
+import { checkFractions } from "./fractions";
 import { restoreHanForms } from "./han-forms";
 import { refineLatinLines } from "./latin-lines";
 import {
@@ -17,9 +19,11 @@ import {
   type LineRegion,
   type TextLine,
 } from "./line-region";
+import { restoreRupeeSigns } from "./rupee-signs";
 import { findUnexpectedModel, getExpectedModels } from "./script-selection";
 import { getMean } from "./statistics";
 import { getConfidence, joinTokens } from "./tokens";
+import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
 
 const SAMPLE_LINE_COUNT = 3;
 const MIN_REVERSED_SCORE = 0.7;
@@ -78,7 +82,10 @@ async function readAllScripts(context: ReadingContext, regions: LineRegion[]): P
     const model = await findUnexpectedModel(context, lines);
     lines = model ? await readWithModels(context, lines, [model]) : lines;
   }
-  return refineLatinLines(context, lines);
+  lines = await rereadBengaliNumbers(context, lines);
+  lines = await restoreRupeeSigns(context, lines);
+  lines = await refineLatinLines(context, lines);
+  return checkFractions(context, lines);
 }
 
 /** On a page of body text, a sample shows which model can read most of the other lines by itself. */
@@ -99,8 +106,9 @@ async function readPage(context: ReadingContext, regions: LineRegion[]): Promise
 
 function isText({ tokens, score }: Line): boolean {
   const length = joinTokens(tokens).match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
-  const isCredible = length >= MIN_LONG_TEXT_LENGTH || getConfidence(tokens) >= RELIABLE_SCORE;
-  return length > 0 && score >= MIN_TEXT_SCORE && isCredible;
+  const isLongOrReliable =
+    length >= MIN_LONG_TEXT_LENGTH || getConfidence(tokens) >= RELIABLE_SCORE;
+  return length > 0 && score >= MIN_TEXT_SCORE && isLongOrReliable;
 }
 
 /** Returns one reading for each of `regions` that holds legible text. */
@@ -112,9 +120,10 @@ export async function readLines(
   const imageText = lines.map(({ tokens }) => joinTokens(tokens)).join("\n");
   const { sourceLang } = context.languages;
   return Promise.all(
-    lines.map(async (line) => ({
-      region: line.region,
-      text: await restoreHanForms(line, imageText, sourceLang),
-    })),
+    lines.map(async (line) => {
+      const tokens = line.tokens.map(markUncertainDigits);
+      const text = await restoreHanForms({ ...line, tokens }, imageText, sourceLang);
+      return { region: line.region, text: maskUncertainNumbers(text) };
+    }),
   );
 }

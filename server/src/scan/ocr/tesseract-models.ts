@@ -9,12 +9,13 @@ export type TesseractModel = {
 };
 
 export const ENGLISH_MODEL: TesseractModel = { script: "Latn", name: "eng" };
+/** The Hindi model cannot write the digit 1. The Marathi one reads Hindi equally well. */
+export const DEVANAGARI_MODEL: TesseractModel = { script: "Deva", name: "mar" };
 
 /** The default model for each script that can be scanned. PaddleOCR alone reads Simplified Chinese. */
 export const SCRIPT_MODELS: readonly TesseractModel[] = [
   ENGLISH_MODEL,
-  // The Hindi model cannot write the digit 1. The Marathi one reads Hindi equally well.
-  { script: "Deva", name: "mar" },
+  DEVANAGARI_MODEL,
   { script: "Beng", name: "ben" },
   { script: "Guru", name: "pan" },
   { script: "Gujr", name: "guj" },

@@ -47,7 +47,7 @@ async function startRecognizer(dataDirectory: string): Promise<TesseractRecogniz
   const options = { langPath: dataDirectory, cacheMethod: "none" };
   const worker = await createWorker(modelName, OEM.LSTM_ONLY, options, TESSERACT_CONFIG);
 
-  async function recognize(png: Buffer, model: TesseractModel, mode: PSM): Promise<Token[]> {
+  async function recognizeWords(png: Buffer, model: TesseractModel, mode: PSM): Promise<Token[]> {
     await worker.setParameters({
       tessedit_pageseg_mode: mode,
       tessedit_char_blacklist: model.excludedLetters ?? "",
@@ -62,7 +62,7 @@ async function startRecognizer(dataDirectory: string): Promise<TesseractRecogniz
       modelName = model.name;
     }
     const ink = await renderInk(image, DEFAULT_INK_STYLE);
-    const words = await recognize(ink, model, PSM.SINGLE_LINE);
+    const words = await recognizeWords(ink, model, PSM.SINGLE_LINE);
     const isConfident =
       words.length > 0 && words.every(({ confidence }) => confidence >= MIN_WORD_CONFIDENCE);
     const isAlsoReadByPaddle = model.script === "Latn" || model.script === "Hant";
@@ -73,7 +73,7 @@ async function startRecognizer(dataDirectory: string): Promise<TesseractRecogniz
     const isRaw = words.length === 0 || SYLLABLE_SCRIPTS.includes(model.script);
     const fallbackMode = isRaw ? PSM.RAW_LINE : PSM.SINGLE_LINE;
     const fallbackInk = await renderInk(image, CONSERVATIVE_INK_STYLE);
-    const fallbackWords = await recognize(fallbackInk, model, fallbackMode);
+    const fallbackWords = await recognizeWords(fallbackInk, model, fallbackMode);
     return getConfidence(fallbackWords) > getConfidence(words) ? fallbackWords : words;
   };
 }

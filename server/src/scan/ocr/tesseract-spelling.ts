@@ -13,8 +13,8 @@ const REPLACEMENTS: [RegExp, string][] = [
   [/\u0E4D\u0E32/g, "\u0E33"],
   // Japanese fonts draw the backslash as a yen sign.
   [/\\(?=\d)/g, "¥"],
-  // No model has the rupee sign, which derives from this letter.
-  [/^र्?(?=\d)/g, "₹"],
+  // The Devanagari and Bengali models may take the rupee sign for a letter.
+  [/^(?:र्?|ত্?)\p{Join_Control}?₹?(?=\p{Nd})/gu, "₹"],
   // A table's rule.
   [/[|_]/g, ""],
   // Direction marks, and a joiner at the end of a word.

@@ -16,6 +16,12 @@ export type Token = {
 const MIN_SPACE_PROBABILITY = 0.08;
 /** In pixels. A wide letter such as m reaches beyond its estimated extent. */
 const MAX_LETTER_GAP = 12;
+/** A recognizer mostly stays below this on a glyph that it does not know. */
+const MIN_TOKEN_CONFIDENCE = 0.6;
+
+export function hasLowConfidence({ confidence }: Token): boolean {
+  return confidence < MIN_TOKEN_CONFIDENCE;
+}
 
 function hasSpaceBefore({ spaceProbability }: Token): boolean {
   return spaceProbability >= MIN_SPACE_PROBABILITY;

@@ -1,0 +1,28 @@
+import { expect, test } from "vitest";
+
+import { joinTokens } from "./tokens";
+import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
+
+/** Masks a reading in which only `lowConfidenceText` has a low confidence. */
+function maskReading(prefix: string, lowConfidenceText: string, suffix: string) {
+  const tokens = [prefix, lowConfidenceText, suffix].map((text, index) => ({
+    text,
+    confidence: index === 1 ? 0.1 : 0.99,
+    spaceProbability: 0,
+    left: 0,
+    right: 0,
+  }));
+  return maskUncertainNumbers(joinTokens(tokens.map(markUncertainDigits)));
+}
+
+test("masks the whole number around a low-confidence digit, and no other", () => {
+  expect(maskReading("Give 2.", "5", " ml 3 times")).toBe("Give [?] ml 3 times");
+});
+
+test("keeps a number whose low-confidence digit is 0", () => {
+  expect(maskReading("50", "0", " mg")).toBe("500 mg");
+});
+
+test("masks a number with digits of two scripts", () => {
+  expect(maskUncertainNumbers("ভাত 8৪০ টাকা")).toBe("ভাত [?] টাকা");
+});
