@@ -15,6 +15,14 @@ const EMPTY_TRANSLATION: Problem = {
   correction: "The translation was empty.",
 };
 
+/** As a mismatch, its warning is also shown, saved and shared with the scan's history item. */
+const REJECTED_BLOCK_FLAG: Flag = {
+  kind: "critical",
+  category: "sentence_missing",
+  span: "",
+  message: "A block was not translated. Its targetText repeats its text.",
+};
+
 function reviewBlock(block: BlockTranslation, mode: Mode): Review<Flag[]> {
   if (block.targetText === "") {
     return { result: [], problems: [EMPTY_TRANSLATION] };
@@ -30,8 +38,8 @@ function getSourceLength(blocks: TextPair[]): number {
 }
 
 /**
- * Checks each block as a typed translation is checked. A rejected block keeps its source text, so one
- * garbled line does not fail the scan. The reply is rejected if most of its text is.
+ * Checks each block as a typed translation is checked. A rejected block keeps its source text and is
+ * flagged, so one garbled line does not fail the scan. The reply is rejected if most of its text is.
  */
 export function reviewBlocks<Block extends BlockTranslation>(
   blocks: Block[],
@@ -47,7 +55,7 @@ export function reviewBlocks<Block extends BlockTranslation>(
   return {
     result: reviews.map(({ block, mismatchFlags, isRejected }) =>
       isRejected
-        ? { ...block, targetText: block.sourceText, mismatchFlags: [] }
+        ? { ...block, targetText: block.sourceText, mismatchFlags: [REJECTED_BLOCK_FLAG] }
         : { ...block, mismatchFlags },
     ),
     problems: reviews.flatMap(({ problems }, index) =>

@@ -32,7 +32,9 @@ describe("languages", () => {
   });
 
   test("ignores a source language whose script is not in the image", async () => {
-    const { body } = await scanTexts(["Merci de fermer la porte en sortant"], { sourceLang: "ja" });
+    const notice = "Nous vous prions de fermer la porte lorsque vous quittez la salle";
+
+    const { body } = await scanTexts([notice], { sourceLang: "ja" });
 
     expect(body.detectedLang).toBe("fr");
   });
@@ -43,6 +45,28 @@ describe("languages", () => {
     const { body } = await scanTexts(["pain"]);
 
     expect(body).toMatchObject({ detectedLang: "fr", blocks: [{ targetText: "bread" }] });
+  });
+
+  describe("if neither the detector nor the model can identify the language", () => {
+    const STATION_SIGN = ["BALANGIR", "Ht. 183.00m. ABOVE M.S.L"];
+
+    test("reports the source language that the user chose", async () => {
+      const { body } = await scanTexts(STATION_SIGN, { sourceLang: "or" });
+
+      expect(body.detectedLang).toBe("or");
+    });
+
+    test("asks for the source language on Detect", async () => {
+      const response = await scanTexts(STATION_SIGN);
+
+      expect(response).toMatchObject({ status: 422, body: { code: "language_uncertain" } });
+    });
+
+    test("reports the home language if the detector ranks it first", async () => {
+      const { body } = await scanTexts(["Roasted peanuts, iodised salt"], { targetLang: "hi" });
+
+      expect(body).toMatchObject({ detectedLang: "en", sceneNotes: [{ category: "peanuts" }] });
+    });
   });
 
   test("counts nothing if the model finds the text in the target language", async () => {

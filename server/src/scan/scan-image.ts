@@ -10,7 +10,7 @@ import { translateBlocks, type ScanTranslation, type TranslatedBlock } from "./t
 
 const LETTER = /\p{L}/u;
 
-function keepUntranslated(
+function createUntranslatedBlocks(
   blocks: TextBlock[],
   sourceLang: string,
   targetLang: string,
@@ -46,7 +46,7 @@ export async function scanImage(
   const translation: ScanTranslation = language.isSameLanguage
     ? {
         sourceLang: targetLang,
-        blocks: keepUntranslated(blocks, targetLang, targetLang),
+        blocks: createUntranslatedBlocks(blocks, targetLang, targetLang),
         modelNotes: [],
       }
     : await translateBlocks(dependencies, { query, language, blocks, file, signal });
@@ -56,7 +56,11 @@ export async function scanImage(
     ...block,
     ...flagBlock(block, modelNotes),
   }));
-  const omittedBlocks = keepUntranslated(allBlocks.slice(blockCount), sourceLang, targetLang);
+  const omittedBlocks = createUntranslatedBlocks(
+    allBlocks.slice(blockCount),
+    sourceLang,
+    targetLang,
+  );
   const omittedFlags = omittedBlocks.map((block) => flagBlock(block, []));
   const isUnchanged = flaggedBlocks.every(
     ({ sourceText, targetText }) => targetText === sourceText,

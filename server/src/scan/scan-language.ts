@@ -2,12 +2,16 @@ import { DETECT, getScript, type ScanQuery } from "@lehja/contract";
 
 import { MIN_DETECTION_CONFIDENCE, type LanguageDetector } from "../detection/language-detector";
 import { isInScript, splitWords } from "../detection/scripts";
+import { ApiError } from "../http/api-error";
+import { UNDETERMINED } from "../translation/translation-reply";
 
 export type ScanLanguage = {
-  /** The most likely language of the text that needs translating. */
-  tag: string;
-  /** If false, the model identifies the language. */
-  isCertain: boolean;
+  /** The language of the text that needs translating, or null if the model must identify it. */
+  tag: string | null;
+  /** Applies if the model cannot identify it either. It is always a language of the request. */
+  fallbackTag: string | undefined;
+  /** The detector's ranking, best first. */
+  candidates: string[];
   /** True if no block needs translating. */
   isSameLanguage: boolean;
 };
@@ -54,8 +58,8 @@ export function resolveScanLanguage(
     hasScriptOf(wholeText, sourceLang) &&
     !(sourceLang === targetLang && hasForeignText);
   const likelyLang = hintLang && !hasScriptOf(sourceText, homeLang) ? hintLang : homeLang;
-  const { tag, confidence } = isSourceLangPlausible
-    ? { tag: sourceLang, confidence: 1 }
+  const { tag, confidence, candidates } = isSourceLangPlausible
+    ? { tag: sourceLang, confidence: 1, candidates: [] }
     : detector.detectLanguage(sourceText, likelyLang);
 
   // Short blocks are easily misjudged, so the model decides where the whole text contradicts them.
@@ -65,9 +69,26 @@ export function resolveScanLanguage(
     hasScriptOf(sourceText, targetLang) &&
     detector.detectLanguage(wholeText, homeLang).tag === targetLang;
   const isCertain = confidence >= MIN_DETECTION_CONFIDENCE && !isContradicted;
+
+  const likeliestTag = isContradicted ? targetLang : tag;
+  const matchingUserLang = [homeLang, hintLang, targetLang].find((lang) => lang === likeliestTag);
   return {
-    tag: tag ?? targetLang,
-    isCertain,
+    tag: isCertain ? tag : null,
+    fallbackTag: matchingUserLang ?? (sourceLang === DETECT ? undefined : sourceLang),
+    candidates,
     isSameLanguage: isCertain && tag === targetLang && !hasForeignText,
   };
+}
+
+/** Returns the language to report, given the model's `detectedLang`, or throws `language_uncertain`. */
+export function selectSourceLanguage(
+  { tag, fallbackTag, candidates }: ScanLanguage,
+  detectedLang: string,
+): string {
+  const sourceLang = tag ?? (detectedLang === UNDETERMINED ? fallbackTag : detectedLang);
+  if (sourceLang === undefined) {
+    const message = "neither the detector nor the model identified the language; set sourceLang";
+    throw new ApiError("language_uncertain", message, { candidates });
+  }
+  return sourceLang;
 }

@@ -7,7 +7,7 @@ import { UNDETERMINED } from "../translation/translation-reply";
 export const MAX_NOTE_COUNT = 12;
 
 const blockSchema = z.object({
-  /** Keeps the model in step over a long list. The server goes by position. */
+  /** Aligns the model's output with a long input. The server uses the array index instead. */
   index: z.int().min(0).max(999).catch(0),
   /** The source, corrected against the photo. It is empty unless the model was sent the photo. */
   text: textSchema.catch(""),
@@ -21,7 +21,7 @@ const noteSchema = z.object({
   message: textSchema,
 });
 
-/** The language and the notes have fallbacks, so a bad one does not cost the user the translation. */
+/** `detectedLang` and `sceneNotes` have fallbacks, so an invalid value does not fail the translation. */
 const replySchema = z.object({
   detectedLang: z.enum([...textLanguageSchema.options, UNDETERMINED]).catch(UNDETERMINED),
   blocks: z.array(blockSchema),

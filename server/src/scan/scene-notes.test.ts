@@ -44,6 +44,16 @@ test("notes a danger that the model does not", async () => {
   expect(body.sceneNotes).toMatchObject([{ kind: "warning", category: "danger", span: "Danger" }]);
 });
 
+test("notes a danger although the model warns of something else in its block", async () => {
+  queueTranslations(["Poison. Keep the lid dry."], {
+    sceneNotes: [{ kind: "warning", span: "Keep the lid dry", message: "Do not wet the lid." }],
+  });
+
+  const { body } = await scanTexts(["Poison. Gardez le couvercle au sec."], { sourceLang: "fr" });
+
+  expect(body.sceneNotes.map(({ span }) => span)).toEqual(["Keep the lid dry", "Poison"]);
+});
+
 test("lists warnings, then allergens, then dishes", async () => {
   queueTranslations(["Ratatouille of the day", "With mustard", "The plate is very hot"], {
     sceneNotes: [

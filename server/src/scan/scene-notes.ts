@@ -34,6 +34,15 @@ function selectFirstSource(kind: Flag["kind"], sources: Flag[][]): Flag[] {
   return matches.find((flags) => flags.length > 0) ?? [];
 }
 
+/** The model's warning says what a danger is, in the home language, so it replaces those in its span. */
+function mergeWarnings(modelNotes: Flag[], lexiconWarnings: Flag[]): Flag[] {
+  const modelWarnings = modelNotes.filter(({ kind }) => kind === "warning");
+  const otherWarnings = lexiconWarnings.filter(
+    ({ span }) => !modelWarnings.some((warning) => warning.span.includes(span)),
+  );
+  return [...modelWarnings, ...otherWarnings];
+}
+
 export function flagBlock(block: FlaggableBlock, allModelNotes: Flag[]): BlockFlags {
   const { ocrText, sourceText, sourceLang, targetText, targetLang, mismatchFlags } = block;
   const sourceFlags = findScanFlags(sourceText, sourceLang);
@@ -44,14 +53,14 @@ export function flagBlock(block: FlaggableBlock, allModelNotes: Flag[]): BlockFl
 
   const checkedFlags = dropDuplicateFlags([...mismatchFlags, ...sourceFlags, ...targetFlags]);
   const flags = mergeFlags(checkedFlags, modelNotes);
+  const lexiconWarnings = selectFirstSource("warning", [targetFlags, sourceFlags, ocrFlags]);
   return {
     flags,
     notes: [
       ...mismatchFlags,
       // The source's dose is the one that the user can compare with the photo.
       ...selectFirstSource("critical", [sourceFlags, targetFlags]),
-      // The model's warning says what the danger is, in the home language.
-      ...selectFirstSource("warning", [modelNotes, targetFlags, sourceFlags, ocrFlags]),
+      ...mergeWarnings(modelNotes, lexiconWarnings),
       ...[...flags, ...ocrFlags].filter(({ kind }) => kind === "allergen" || kind === "dish"),
     ],
   };

@@ -3,11 +3,10 @@ import type { BoundingBox, Flag, ScanQuery } from "@lehja/contract";
 import type { Dependencies } from "../dependencies";
 import { describeLanguage } from "../inference/prompt-language";
 import { getTokenLimit } from "../translation/token-limit";
-import { UNDETERMINED } from "../translation/translation-reply";
 import { reviewBlocks } from "./block-review";
 import { encodeModelImage } from "./image-file";
 import type { TextBlock } from "./ocr/ocr-task";
-import { isForeignText, type ScanLanguage } from "./scan-language";
+import { isForeignText, selectSourceLanguage, type ScanLanguage } from "./scan-language";
 import { getScanPrompt } from "./scan-prompt";
 import { createScanFormat } from "./scan-reply";
 import type { FlaggableBlock } from "./scene-notes";
@@ -44,7 +43,7 @@ export async function translateBlocks(
     systemPrompt: getScanPrompt(mode),
     data: {
       situation: mode,
-      sourceLanguage: language.isCertain ? describeLanguage(language.tag) : null,
+      sourceLanguage: language.tag ? describeLanguage(language.tag) : null,
       targetLanguage: describeLanguage(targetLang),
       homeLanguage: describeLanguage(homeLang),
       blocks: blocks.map(({ text }, index) => ({ index, text })),
@@ -56,8 +55,7 @@ export async function translateBlocks(
   };
 
   return languageModel.requestReply(request, (reply) => {
-    const isIdentifiedByModel = !language.isCertain && reply.detectedLang !== UNDETERMINED;
-    const sourceLang = isIdentifiedByModel ? reply.detectedLang : language.tag;
+    const sourceLang = selectSourceLanguage(language, reply.detectedLang);
     const translations = blocks.map(({ text: ocrText, bbox }, index) => ({
       bbox,
       ocrText,
