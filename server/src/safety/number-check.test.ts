@@ -246,6 +246,10 @@ test("keeps the source's own digits in the span", () => {
   expect(findSpans("रोज़ ५०० मिलीग्राम लें", "en", "Take 50 mg", "hi")).toEqual(["५०० मिलीग्राम"]);
 });
 
+test("keeps a vitamin's digits out of the span", () => {
+  expect(findSpans("Vitamin B12 500 mcg", "hi", "विटामिन B12 50 mcg")).toEqual(["500 mcg"]);
+});
+
 test("flags a changed dose in every language", () => {
   const spans = LANGUAGES.map(({ tag }) => findSpans("5 ml, 250 mg", tag, "5 ml, 25 mg").join());
 

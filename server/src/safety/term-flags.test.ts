@@ -122,3 +122,10 @@ describe("findScanFlags", () => {
     ]);
   });
 });
+
+test.each([
+  ["Vitamin B12 500 mcg", "500 mcg"],
+  ["Vitamin D3 1000 IU", "1000 IU"],
+])("keeps the digits of a name out of the dose in %j", (text, expectedSpan) => {
+  expect(findScanFlags(text, "en").map(({ span }) => span)).toEqual([expectedSpan]);
+});

@@ -25,9 +25,12 @@ const CHARACTER_CLASSES: [CharacterClass, RegExp][] = [
 /** Classes whose consecutive characters form one token. */
 const RUN_CLASSES: CharacterClass[] = ["latin", "letter", "digit"];
 
-/** A whole quantity, so that a span never shows part of one: 2.5, .5, 1-2, 1 1/2, 1 000, 二十五. */
+/**
+ * A whole quantity, so that a span never shows part of one: 2.5, .5, 1-2, 1 1/2, 1 000, 二十五.
+ * The digits of a name, as in "B12 500 mg", do not join the next number.
+ */
 const NUMBER =
-  /(?:(?<=^|[\s(])\.)?\p{N}+(?:[.,·٫/⁄~〜–-]\p{N}+|[ \u00A0\u202F](?:\p{Nd}{3}|\d\/\d|[¼½¾]))*|[一二两兩三四五六七八九十百千半]+/gu;
+  /(?<=[A-Za-z])\d+(?=\s)|(?:(?<=^|[\s(])\.)?\p{N}+(?:[.,·٫/⁄~〜–-]\p{N}+|[ \u00A0\u202F](?:\p{Nd}{3}(?!\p{Nd})|\d\/\d|[¼½¾]))*|[一二两兩三四五六七八九十百千半]+/gu;
 
 /** A dash between spaces separates list items; any other hyphen joins words. */
 const SPACED_DASH = / - /g;

@@ -17,7 +17,8 @@ type Context = { units: Unit[]; isSource: boolean };
 const VULGAR_FRACTION = "[¼-¾⅐-⅞]";
 /** Doses for morning, noon and night, as Indian prescriptions write them: 1-0-1. */
 const SCHEDULE = "[0-4½](?: ?- ?[0-4½]){2,3}(?![.,/]?\\d)";
-const SPACED_GROUPS = "[1-9]\\d{0,2}(?:[ ']\\d{3}(?!\\d))+(?:[.,]\\d+)?";
+/** The digits of a vitamin's name, as in "B12 500 mcg", start no group. */
+const SPACED_GROUPS = "(?<!\\b[bdk])[1-9]\\d{0,2}(?:[ ']\\d{3}(?!\\d))+(?:[.,]\\d+)?";
 const LEADING_POINT = "(?<![^\\s(])\\.\\d+";
 const SEPARATED_DIGITS = "\\d+(?:[.,٫٬]\\d+)+|\\d+(?:[:/]\\d+(?![.,]?\\d))*";
 
