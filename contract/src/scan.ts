@@ -41,3 +41,6 @@ export const scanResponseSchema = z.object({
   left: remainingCountSchema,
 });
 export type ScanResponse = z.infer<typeof scanResponseSchema>;
+
+/** Replaces, in a block's text, a number that could not be read. */
+export const NUMBER_MASK = "[?]";

@@ -152,6 +152,14 @@ describe("the scene panel", () => {
     expect(screen.getByText(/the last part was left out/)).toBeOnTheScreen();
   });
 
+  test("explains the mark for a number that was not read", async () => {
+    await renderApp();
+
+    await scanMenu({ detectedLang: "hi", blocks: [createBlock("[?] गोली", "[?] tablet")] });
+
+    expect(screen.getByText(/marks a number that Lehja couldn't read/)).toBeOnTheScreen();
+  });
+
   test("shows a dose in the original photo", async () => {
     const dose = createDoseFlag("1 गोली");
     const blocks = [createBlock("दवा", "Medicine"), createBlock("1 गोली", "1 tablet", [dose])];

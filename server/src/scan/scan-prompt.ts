@@ -1,7 +1,6 @@
-import { ALLERGENS, type Mode } from "@lehja/contract";
+import { NUMBER_MASK, ALLERGENS, type Mode } from "@lehja/contract";
 
 import { STYLE_GUIDES, TRANSLATION_RULES } from "../translation/style-guides";
-import { NUMBER_MASK } from "./ocr/uncertain-numbers";
 import { MAX_NOTE_COUNT } from "./scan-reply";
 
 const SCAN_RULES = `Rules for photographed text

@@ -1,3 +1,5 @@
+import { NUMBER_MASK } from "@lehja/contract";
+
 import { isInScript } from "../../detection/scripts";
 import {
   getAspectRatio,
@@ -9,7 +11,6 @@ import {
   type TextLine,
 } from "../ocr/line-region";
 import { getQuantile } from "../ocr/statistics";
-import { NUMBER_MASK } from "../ocr/uncertain-numbers";
 
 /** `isTableRow` is true for an item that was joined to its price or quantity. */
 export type Row = TextLine & { isTableRow?: boolean };

@@ -1,7 +1,6 @@
-import { hasLowConfidence, type Token } from "./tokens";
+import { NUMBER_MASK } from "@lehja/contract";
 
-/** Replaces, in a block's text, a number that could not be read. */
-export const NUMBER_MASK = "[?]";
+import { hasLowConfidence, type Token } from "./tokens";
 
 /** A low confidence in 0 only means that it may be the letter O. */
 const DIGITS_EXCEPT_ZERO = /[^\P{Nd}0]/gu;

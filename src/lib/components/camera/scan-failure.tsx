@@ -27,6 +27,10 @@ export function ScanFailure({ failure }: { failure: Failure }): ReactElement | n
           message={t("camera.failures.noText")}
         />
       );
+    case "language_uncertain":
+      return (
+        <Notice icon="translate" title={message} message={t("camera.failures.uncertainLanguage")} />
+      );
     case "language_unsupported":
       return (
         <Notice

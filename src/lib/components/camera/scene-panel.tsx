@@ -1,3 +1,4 @@
+import { NUMBER_MASK } from "@lehja/contract";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
@@ -20,12 +21,16 @@ export function ScenePanel({ result: { scan, saveStatus }, actions }: Props): Re
   const { t } = useTranslation();
   const allergies = useAppSelector((state) => state.settings.allergies);
   const notes = useMemo(() => arrangeSceneNotes(scan, allergies), [scan, allergies]);
+  const hasUnreadNumber = scan.blocks.some(({ text }) => text.includes(NUMBER_MASK));
 
   return (
     <View style={styles.panel}>
       {notes.map((note, index) => (
         <SceneNoteCard key={index} note={note} actions={actions} />
       ))}
+      {hasUnreadNumber && (
+        <Notice tone="danger" message={t("scan.unreadNumber", { mask: NUMBER_MASK })} />
+      )}
       <AppText variant="small" color="textSecondary">
         {t("scan.disclaimer")}
       </AppText>
