@@ -47,7 +47,7 @@ async function startStore(respond = () => Promise.resolve(IDLE_RESPONSE)) {
     return respond();
   }
   const { database } = await createTestDevice();
-  const extraArgument = { database, api: { sync: sendRequest } };
+  const extraArgument = { database, api: { syncChanges: sendRequest } };
 
   const { middleware, startListening } = createListenerMiddleware();
   addSyncListeners(startListening as StartListening);
