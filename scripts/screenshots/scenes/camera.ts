@@ -98,6 +98,7 @@ export const CAMERA_SCENES: Scene[] = [
       await context.page.getByText(context.t("scan.checkNumber")).nth(1).click();
     },
   },
+  { name: "camera-unread-number", prepare: (context) => scanFixture(context, "half-doses.png") },
   {
     name: "camera-vertical-text",
     ...TRAVELLER,
