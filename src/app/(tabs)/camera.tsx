@@ -5,17 +5,14 @@ import { BackHandler } from "react-native";
 import { CaptureArea } from "@/src/lib/components/camera/capture-area";
 import { PendingScan } from "@/src/lib/components/camera/pending-scan";
 import { ScanViewer } from "@/src/lib/components/camera/scan-viewer";
-import { LanguageBar } from "@/src/lib/components/languages/language-bar";
+import { StoredLanguageBar } from "@/src/lib/components/languages/stored-language-bar";
 import { ScreenContainer } from "@/src/lib/components/screen-container";
 import { TranslatorHeader } from "@/src/lib/components/translator-header";
 import { useScanActions } from "@/src/lib/hooks/use-scan-actions";
-import { useAppDispatch, useAppSelector } from "@/src/lib/hooks/use-store";
-import { pairChanged } from "@/src/lib/store/languages";
+import { useAppSelector } from "@/src/lib/hooks/use-store";
 
 export default function CameraScreen(): ReactElement {
-  const dispatch = useAppDispatch();
   const { clearScan } = useScanActions();
-  const pair = useAppSelector((state) => state.languages.camera);
   const { isLoading, failure, result } = useAppSelector((state) => state.camera);
   const hasScan = isLoading || failure !== null || result !== null;
 
@@ -43,10 +40,7 @@ export default function CameraScreen(): ReactElement {
   return (
     <ScreenContainer isTab>
       <TranslatorHeader />
-      <LanguageBar
-        pair={pair}
-        onChange={(changedPair) => dispatch(pairChanged({ name: "camera", pair: changedPair }))}
-      />
+      <StoredLanguageBar pairName="camera" />
       {hasScan ? <PendingScan /> : <CaptureArea />}
     </ScreenContainer>
   );

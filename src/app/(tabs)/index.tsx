@@ -3,7 +3,7 @@ import type { ScrollView } from "react-native";
 
 import { SessionExpiredNotice } from "@/src/lib/components/account/session-expired-notice";
 import { HistorySuggestions } from "@/src/lib/components/history/history-suggestions";
-import { LanguageBar } from "@/src/lib/components/languages/language-bar";
+import { StoredLanguageBar } from "@/src/lib/components/languages/stored-language-bar";
 import { OfflineNotice } from "@/src/lib/components/offline-notice";
 import { ScreenContainer } from "@/src/lib/components/screen-container";
 import { ScreenScrollView } from "@/src/lib/components/screen-scroll-view";
@@ -11,16 +11,13 @@ import { DraftInput } from "@/src/lib/components/translate/draft-input";
 import { ResultArea } from "@/src/lib/components/translate/result-area";
 import { TranslateButton } from "@/src/lib/components/translate/translate-button";
 import { TranslatorHeader } from "@/src/lib/components/translator-header";
-import { useAppDispatch, useAppSelector } from "@/src/lib/hooks/use-store";
-import { pairChanged } from "@/src/lib/store/languages";
+import { useAppSelector } from "@/src/lib/hooks/use-store";
 
 /** The input's footer and the Translate button, which stay visible above the keyboard. */
 const CONTROLS_HEIGHT = 116;
 const MAX_INPUT_HEIGHT = 220;
 
 export default function TranslateScreen(): ReactElement {
-  const dispatch = useAppDispatch();
-  const pair = useAppSelector((state) => state.languages.text);
   const detectedLang = useAppSelector((state) => state.translation.result?.translation.sourceLang);
   const scrollViewRef = useRef<ComponentRef<typeof ScrollView>>(null);
   const [inputHeight, setInputHeight] = useState(MAX_INPUT_HEIGHT);
@@ -28,11 +25,7 @@ export default function TranslateScreen(): ReactElement {
   return (
     <ScreenContainer isTab>
       <TranslatorHeader />
-      <LanguageBar
-        pair={pair}
-        detectedLang={detectedLang}
-        onChange={(changedPair) => dispatch(pairChanged({ name: "text", pair: changedPair }))}
-      />
+      <StoredLanguageBar pairName="text" detectedLang={detectedLang} />
       <ScreenScrollView
         ref={scrollViewRef}
         onLayout={({ nativeEvent: { layout } }) =>
