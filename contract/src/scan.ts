@@ -38,6 +38,8 @@ export const scanResponseSchema = z.object({
   sceneNotes: z.array(flagSchema),
   /** Blocks past the scan's text limit. They are searched for flags, but not translated. */
   omittedBlockCount: z.int().min(0),
+  /** True if the image has text that could not be read reliably. It is in no block. */
+  hasUnreadText: z.boolean(),
   left: remainingCountSchema,
 });
 export type ScanResponse = z.infer<typeof scanResponseSchema>;

@@ -25,7 +25,7 @@ export async function evaluatePhotos(dataDirectory: string): Promise<Figure[]> {
     let recallSum = 0;
     for (const { file, lang, text } of photos) {
       const image = await readFile(path.join(dataDirectory, file));
-      const blocks = await ocrEngine.readBlocks(image, getLanguages(lang));
+      const { blocks } = await ocrEngine.readText(image, getLanguages(lang));
       recallSum += getWordRecall(text, blocks.map((block) => block.text).join("\n"), lang);
     }
     return { name, value: recallSum / photos.length, sampleCount: photos.length };

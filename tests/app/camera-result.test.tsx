@@ -152,6 +152,14 @@ describe("the scene panel", () => {
     expect(screen.getByText(/the last part was left out/)).toBeOnTheScreen();
   });
 
+  test("reports text that could not be read", async () => {
+    await renderApp();
+
+    await scanMenu({ hasUnreadText: true });
+
+    expect(screen.getByText(/couldn't read some of the text/)).toBeOnTheScreen();
+  });
+
   test("explains the mark for a number that was not read", async () => {
     await renderApp();
 

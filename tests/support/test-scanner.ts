@@ -1,16 +1,17 @@
+import type { ImageText } from "../../server/src/scan/ocr/ocr-task";
 import { startTestApi } from "./test-api";
 import { createTestClient } from "./test-client";
 import { readScanFixture, requestScan } from "./test-scans";
 
 /** Starts the API with a stub in place of OCR, for tests of what a scan does with its text. */
 export async function startTestScanner(settings: Record<string, string> = {}) {
-  let ocrTexts: string[] = [];
+  let imageText: ImageText;
   const api = await startTestApi({
     settings,
     dependencies: {
       ocrEngine: {
         assertCapacity: () => {},
-        readBlocks: () => Promise.resolve(ocrTexts.map((text) => ({ text, bbox: [0, 0, 1, 1] }))),
+        readText: () => Promise.resolve(imageText),
         close: () => Promise.resolve(),
       },
     },
@@ -20,9 +21,13 @@ export async function startTestScanner(settings: Record<string, string> = {}) {
   function scanTexts(
     texts: string[],
     query: Record<string, string> = {},
-    { client = createTestClient(api), headers = {} } = {},
+    { client = createTestClient(api), headers = {}, uncertainReadings = [] as string[] } = {},
   ) {
-    ocrTexts = texts;
+    imageText = {
+      blocks: texts.map((text) => ({ text, bbox: [0, 0, 1, 1] })),
+      hasUnreadText: uncertainReadings.length > 0,
+      uncertainReadings,
+    };
     return requestScan(client, readScanFixture("blank-wall.jpg"), query, { headers });
   }
 

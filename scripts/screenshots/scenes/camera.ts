@@ -100,6 +100,10 @@ export const CAMERA_SCENES: Scene[] = [
   },
   { name: "camera-unread-number", prepare: (context) => scanFixture(context, "half-doses.png") },
   {
+    name: "camera-unread-text",
+    prepare: (context) => scanFixture(context, "cursive-prescription.jpg"),
+  },
+  {
     name: "camera-vertical-text",
     ...TRAVELLER,
     prepare(context) {

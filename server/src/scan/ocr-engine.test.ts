@@ -9,7 +9,7 @@ const engine = createOcrEngine();
 afterAll(() => engine.close());
 
 async function readTexts(file: Uint8Array, sourceLang: string, hints = {}) {
-  const blocks = await engine.readBlocks(file, { sourceLang, homeLang: "en", ...hints });
+  const { blocks } = await engine.readText(file, { sourceLang, homeLang: "en", ...hints });
   return blocks.map(({ text }) => text);
 }
 
@@ -100,6 +100,32 @@ test("reads the Bengali price ৪০, which looks like 80", async () => {
   ]);
 });
 
+describe("text that cannot be read reliably", () => {
+  const languages = { sourceLang: "en", homeLang: "en" };
+
+  test("is left out, so that a cursive 7.5 ml never shows as 75 ml", async () => {
+    const texts = await readTexts(readScanFixture("cursive-prescription.jpg"), "en");
+
+    expect(texts).toContain("Sunrise Family Clinic");
+    expect(texts.join("\n")).not.toContain("75 ml");
+  });
+
+  test("is left out of a reflection", async () => {
+    const file = await sharp(readScanFixture("script-korean.png")).flop().toBuffer();
+
+    expect(await readTexts(file, "ko")).toEqual([]);
+  });
+
+  test.each([
+    ["cursive-prescription.jpg", true],
+    ["leaflet.png", false],
+  ])("sets hasUnreadText for %s to %s", async (fileName, expected) => {
+    const { hasUnreadText } = await engine.readText(readScanFixture(fileName), languages);
+
+    expect(hasUnreadText).toBe(expected);
+  });
+});
+
 test("reads light text on a dark background", async () => {
   expect(await readTexts(readScanFixture("light-on-dark.png"), "hi")).toEqual(["प्रवेश निषेध"]);
 });
@@ -141,9 +167,9 @@ test.each([
     .jpeg({ quality: 95 })
     .toBuffer();
 
-  const [block] = await engine.readBlocks(file, { sourceLang: "hi", homeLang: "en" });
+  const { blocks } = await engine.readText(file, { sourceLang: "hi", homeLang: "en" });
 
-  expect(block).toEqual({
+  expect(blocks[0]).toEqual({
     text: "टिकट घर",
     bbox: [0.31, 0.2, 0.37, 0.27].map((fraction): unknown => expect.closeTo(fraction, 1)),
   });
@@ -152,11 +178,7 @@ test.each([
 test("rejects with the signal's reason when a scan is cancelled", async () => {
   const controller = new AbortController();
   const languages = { sourceLang: "detect", homeLang: "en" };
-  const scan = engine.readBlocks(
-    readScanFixture("japanese-menu.jpg"),
-    languages,
-    controller.signal,
-  );
+  const scan = engine.readText(readScanFixture("japanese-menu.jpg"), languages, controller.signal);
 
   controller.abort(new Error("cancelled by the test"));
 

@@ -4,18 +4,14 @@ import { rm } from "node:fs/promises";
 import { Piscina } from "piscina";
 
 import { ApiError } from "../http/api-error";
-import type { OcrLanguages, OcrResult, OcrTask, TextBlock } from "./ocr/ocr-task";
+import type { ImageText, OcrLanguages, OcrResult, OcrTask } from "./ocr/ocr-task";
 import { createTesseractDataDirectory } from "./ocr/tesseract-data";
 
 export type OcrEngine = {
   /** Throws `service_unavailable` if the queue is full. */
   assertCapacity: () => void;
   /** Returns the text of an image file as blocks in reading order. Rejects when `signal` aborts. */
-  readBlocks: (
-    file: Uint8Array,
-    languages: OcrLanguages,
-    signal?: AbortSignal,
-  ) => Promise<TextBlock[]>;
+  readText: (file: Uint8Array, languages: OcrLanguages, signal?: AbortSignal) => Promise<ImageText>;
   close: () => Promise<void>;
 };
 
@@ -55,11 +51,11 @@ export function createOcrEngine(): OcrEngine {
     }
   }
 
-  async function readBlocks(
+  async function readText(
     file: Uint8Array,
     languages: OcrLanguages,
     signal = new AbortController().signal,
-  ): Promise<TextBlock[]> {
+  ): Promise<ImageText> {
     signal.throwIfAborted();
     assertCapacity();
     thread ??= startOcrThread();
@@ -80,7 +76,7 @@ export function createOcrEngine(): OcrEngine {
     if ("error" in result) {
       throw new ApiError(result.error.code, result.error.message);
     }
-    return result.blocks;
+    return result;
   }
 
   async function close(): Promise<void> {
@@ -90,5 +86,5 @@ export function createOcrEngine(): OcrEngine {
     }
   }
 
-  return { assertCapacity, readBlocks, close };
+  return { assertCapacity, readText, close };
 }

@@ -78,6 +78,7 @@ test("translates a Japanese menu and notes its warning, allergens and dish", asy
       { kind: "dish", span: "Tantanmen", message: "Spicy sesame noodle soup, usually with pork." },
     ],
     omittedBlockCount: 0,
+    hasUnreadText: false,
     left: 19,
   });
 });
@@ -172,7 +173,7 @@ test("refuses a scan while the OCR queue is full, and accepts one when the queue
   const controller = new AbortController();
   const languages = { sourceLang: "detect", homeLang: "en" };
   const queuedScans = Array.from({ length: MAX_PENDING_TASK_COUNT }, () =>
-    api.dependencies.ocrEngine.readBlocks(JAPANESE_MENU, languages, controller.signal),
+    api.dependencies.ocrEngine.readText(JAPANESE_MENU, languages, controller.signal),
   );
 
   const refusal = await requestScan(client, SIGN_PNG);
@@ -186,15 +187,15 @@ test("refuses a scan while the OCR queue is full, and accepts one when the queue
 });
 
 test("drops a scan whose client disconnects during OCR", async () => {
-  const readBlocks = vi.spyOn(api.dependencies.ocrEngine, "readBlocks");
-  onTestFinished(() => readBlocks.mockRestore());
+  const readText = vi.spyOn(api.dependencies.ocrEngine, "readText");
+  onTestFinished(() => readText.mockRestore());
   const controller = new AbortController();
   const response = requestScan(client, JAPANESE_MENU, {}, { signal: controller.signal });
-  await vi.waitUntil(() => readBlocks.mock.calls.length > 0, { interval: 5, timeout: 30_000 });
+  await vi.waitUntil(() => readText.mock.calls.length > 0, { interval: 5, timeout: 30_000 });
 
   controller.abort();
 
   await expect(response).rejects.toThrow("aborted");
-  await expect(readBlocks.mock.results[0]?.value).rejects.toThrow("closed the connection");
+  await expect(readText.mock.results[0]?.value).rejects.toThrow("closed the connection");
   expect(await fetchRemainingCount(client)).toBe(20);
 });

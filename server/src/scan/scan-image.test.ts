@@ -104,6 +104,36 @@ describe("the text limit", () => {
   });
 });
 
+describe("an uncertain reading", () => {
+  function scanWithUncertainReading(reading: string) {
+    return scanTexts(["Keep this pack in a dry place"], {}, { uncertainReadings: [reading] });
+  }
+
+  test("is reported as unread text", async () => {
+    const { body } = await scanWithUncertainReading("Stoe belaw");
+
+    expect(body.hasUnreadText).toBe(true);
+  });
+
+  test("gives a note for its allergen", async () => {
+    const { body } = await scanWithUncertainReading("Cantams peanuts");
+
+    expect(body.sceneNotes).toMatchObject([{ category: "peanuts", span: "peanuts" }]);
+  });
+
+  test("gives a note for its danger", async () => {
+    const { body } = await scanWithUncertainReading("Poison keeq awav");
+
+    expect(body.sceneNotes).toMatchObject([{ kind: "warning", span: "Poison" }]);
+  });
+
+  test("gives no note for its dose", async () => {
+    const { body } = await scanWithUncertainReading("Couqh syup 75 ml");
+
+    expect(body.sceneNotes).toEqual([]);
+  });
+});
+
 describe("the quota", () => {
   test("counts a scan of several blocks once", async () => {
     expect((await scanTexts(["立入禁止", "落花生を含む"])).body.left).toBe(19);

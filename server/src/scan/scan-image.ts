@@ -4,7 +4,7 @@ import type { Dependencies } from "../dependencies";
 import { ApiError } from "../http/api-error";
 import type { TextBlock } from "./ocr/ocr-task";
 import { resolveScanLanguage } from "./scan-language";
-import { collectSceneNotes, flagBlock } from "./scene-notes";
+import { collectSceneNotes, flagBlock, flagUncertainReading } from "./scene-notes";
 import { countBlocksWithinLimit } from "./text-limit";
 import { translateBlocks, type ScanTranslation, type TranslatedBlock } from "./translate-blocks";
 
@@ -34,7 +34,8 @@ export async function scanImage(
   signal: AbortSignal,
 ): Promise<Omit<ScanResponse, "left">> {
   const { targetLang } = query;
-  const allBlocks = await dependencies.ocrEngine.readBlocks(file, query, signal);
+  const imageText = await dependencies.ocrEngine.readText(file, query, signal);
+  const { blocks: allBlocks, hasUnreadText, uncertainReadings } = imageText;
   const texts = allBlocks.map(({ text }) => text);
   if (!texts.some((text) => LETTER.test(text))) {
     throw new ApiError("no_text", "the image has no readable words");
@@ -62,6 +63,7 @@ export async function scanImage(
     targetLang,
   );
   const omittedFlags = omittedBlocks.map((block) => flagBlock(block, []));
+  const uncertainFlags = uncertainReadings.map((text) => flagUncertainReading(text, sourceLang));
   const isUnchanged = flaggedBlocks.every(
     ({ sourceText, targetText }) => targetText === sourceText,
   );
@@ -74,7 +76,8 @@ export async function scanImage(
       bbox,
       flags,
     })),
-    sceneNotes: collectSceneNotes([...flaggedBlocks, ...omittedFlags]),
+    sceneNotes: collectSceneNotes([...flaggedBlocks, ...omittedFlags, ...uncertainFlags]),
     omittedBlockCount: omittedBlocks.length,
+    hasUnreadText,
   };
 }

@@ -66,6 +66,14 @@ export function flagBlock(block: FlaggableBlock, allModelNotes: Flag[]): BlockFl
   };
 }
 
+/** Returns the allergens and dangers in `text`, but no dose, since its number may be misread. */
+export function flagUncertainReading(text: string, lang: string): BlockFlags {
+  const notes = findScanFlags(text, lang).filter(
+    ({ kind }) => kind === "allergen" || kind === "warning",
+  );
+  return { flags: [], notes };
+}
+
 /** Returns warnings and doses, then each allergen once, then dishes. */
 export function collectSceneNotes(blockFlags: BlockFlags[]): Flag[] {
   const notes = dropDuplicateFlags(blockFlags.flatMap((block) => block.notes));

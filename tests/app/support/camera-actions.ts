@@ -26,6 +26,7 @@ const MENU_SCAN: ScanResponse = {
     { kind: "dish", span: "Tantanmen", message: "Spicy noodle soup." },
   ],
   omittedBlockCount: 0,
+  hasUnreadText: false,
   left: 19,
 };
 

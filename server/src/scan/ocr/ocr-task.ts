@@ -13,5 +13,14 @@ export type OcrTask = {
 
 export type TextBlock = { text: string; bbox: BoundingBox };
 
+export type UnreadText = {
+  /** True if a line of text was left out because it could not be read reliably. */
+  hasUnreadText: boolean;
+  /** The readings of such lines that may be partly correct. They are searched, but never shown. */
+  uncertainReadings: string[];
+};
+
+export type ImageText = UnreadText & { blocks: TextBlock[] };
+
 /** An ApiError loses its class between threads, so the OCR thread returns its fields. */
-export type OcrResult = { blocks: TextBlock[] } | { error: { code: ErrorCode; message: string } };
+export type OcrResult = ImageText | { error: { code: ErrorCode; message: string } };

@@ -5,6 +5,7 @@ import { readCleanLines } from "./body-text";
 import { checkFractions } from "./fractions";
 import { restoreHanForms } from "./han-forms";
 import { refineLatinLines } from "./latin-lines";
+import { getLegibility, isUnreadText } from "./legibility";
 import {
   readWithModels,
   readWithPaddle,
@@ -19,19 +20,17 @@ import {
   type LineRegion,
   type TextLine,
 } from "./line-region";
+import type { UnreadText } from "./ocr-task";
 import { restoreRupeeSigns } from "./rupee-signs";
 import { findUnexpectedModel, getExpectedModels } from "./script-selection";
 import { getMean } from "./statistics";
-import { getConfidence, joinTokens } from "./tokens";
+import { joinTokens } from "./tokens";
 import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
 
 const SAMPLE_LINE_COUNT = 3;
 const MIN_REVERSED_SCORE = 0.7;
 const MIN_BODY_LINE_COUNT = 8;
 const MIN_CLEAN_PRINT_SCORE = 0.9;
-const MIN_TEXT_SCORE = 0.5;
-/** Any shape resembles one or two letters, so a shorter line needs RELIABLE_SCORE. */
-const MIN_LONG_TEXT_LENGTH = 3;
 
 async function readExpectedScripts(
   context: ReadingContext,
@@ -104,26 +103,27 @@ async function readPage(context: ReadingContext, regions: LineRegion[]): Promise
   return [...sample, ...cleanLines, ...(await readAllScripts(context, otherRegions))];
 }
 
-function isText({ tokens, score }: Line): boolean {
-  const length = joinTokens(tokens).match(/[\p{L}\p{M}\p{N}]/gu)?.length ?? 0;
-  const isLongOrReliable =
-    length >= MIN_LONG_TEXT_LENGTH || getConfidence(tokens) >= RELIABLE_SCORE;
-  return length > 0 && score >= MIN_TEXT_SCORE && isLongOrReliable;
-}
-
-/** Returns one reading for each of `regions` that holds legible text. */
+/** Returns one reading for each of `regions` that holds legible text, and reports the others. */
 export async function readLines(
   context: ReadingContext,
   regions: LineRegion[],
-): Promise<TextLine[]> {
-  const lines = (await readPage(context, regions)).filter(isText);
-  const imageText = lines.map(({ tokens }) => joinTokens(tokens)).join("\n");
+): Promise<UnreadText & { lines: TextLine[] }> {
+  const allLines = await readPage(context, regions);
+  const legibleLines = allLines.filter((line) => getLegibility(line) === "legible");
+  const uncertainLines = allLines.filter((line) => getLegibility(line) === "uncertain");
+
+  const imageText = legibleLines.map(({ tokens }) => joinTokens(tokens)).join("\n");
   const { sourceLang } = context.languages;
-  return Promise.all(
-    lines.map(async (line) => {
+  const lines = await Promise.all(
+    legibleLines.map(async (line) => {
       const tokens = line.tokens.map(markUncertainDigits);
       const text = await restoreHanForms({ ...line, tokens }, imageText, sourceLang);
       return { region: line.region, text: maskUncertainNumbers(text) };
     }),
   );
+  return {
+    lines,
+    hasUnreadText: allLines.some(isUnreadText),
+    uncertainReadings: uncertainLines.map(({ tokens }) => joinTokens(tokens)),
+  };
 }

@@ -5,7 +5,7 @@ import { groupBlocks } from "../layout/group-blocks";
 import { loadLineDetector, type LineDetector } from "./line-detector";
 import type { Recognizers } from "./line-reading";
 import { getAspectRatio, type LineRegion } from "./line-region";
-import type { OcrResult, OcrTask, TextBlock } from "./ocr-task";
+import type { ImageText, OcrResult, OcrTask } from "./ocr-task";
 import { toMat } from "./opencv";
 import { loadPaddleRecognizer } from "./paddle-recognizer";
 import { readLines } from "./read-lines";
@@ -37,7 +37,7 @@ function assertReadableLength(regions: LineRegion[]): void {
   }
 }
 
-async function readBlocks(task: OcrTask): Promise<TextBlock[]> {
+async function readText(task: OcrTask): Promise<ImageText> {
   const { file, languages, cancellationFlag } = task;
   const throwIfCancelled = (): void => {
     if (Atomics.load(cancellationFlag, 0) === 1) {
@@ -53,14 +53,15 @@ async function readBlocks(task: OcrTask): Promise<TextBlock[]> {
   using image = toMat(decodedImage);
   const regions = await models.detectLines(image);
   assertReadableLength(regions);
-  const lines = await readLines({ ...models, image, languages, throwIfCancelled }, regions);
-  return groupBlocks(lines, decodedImage);
+  const context = { ...models, image, languages, throwIfCancelled };
+  const { lines, ...unreadText } = await readLines(context, regions);
+  return { blocks: groupBlocks(lines, decodedImage), ...unreadText };
 }
 
 /** Runs on the OCR thread, one task at a time. */
 export async function runOcrTask(task: OcrTask): Promise<OcrResult> {
   try {
-    return { blocks: await readBlocks(task) };
+    return await readText(task);
   } catch (error) {
     if (error instanceof ApiError) {
       return { error: { code: error.code, message: error.message } };

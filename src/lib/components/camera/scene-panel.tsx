@@ -31,6 +31,7 @@ export function ScenePanel({ result: { scan, saveStatus }, actions }: Props): Re
       {hasUnreadNumber && (
         <Notice tone="danger" message={t("scan.unreadNumber", { mask: NUMBER_MASK })} />
       )}
+      {scan.hasUnreadText && <Notice message={t("scan.unreadText")} />}
       <AppText variant="small" color="textSecondary">
         {t("scan.disclaimer")}
       </AppText>
