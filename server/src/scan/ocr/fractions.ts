@@ -1,7 +1,7 @@
 import { isInScript } from "../../detection/scripts";
 import type { Line, ReadingContext } from "./line-reading";
 import { ENGLISH_MODEL } from "./tesseract-models";
-import { joinTokens, splitIntoCharacters } from "./tokens";
+import { getCharacterIndex, joinTokens, splitIntoCharacters } from "./tokens";
 
 /** No model has ½, ¼ or ¾. PaddleOCR may read their digits without the slash, with high confidence. */
 const FRACTION_DIGITS = /12|14|34/g;
@@ -17,9 +17,8 @@ export function checkFractions(context: ReadingContext, lines: Line[]): Promise<
   return context.tesseractPool.mapItems(lines, async (line, recognize) => {
     context.throwIfCancelled();
     const text = joinTokens(line.tokens);
-    const characterIndexes = Array.from(
-      text.matchAll(POSSIBLE_FRACTIONS),
-      ({ index }) => text.slice(0, index).replaceAll(" ", "").length,
+    const characterIndexes = Array.from(text.matchAll(POSSIBLE_FRACTIONS), ({ index }) =>
+      getCharacterIndex(text, index),
     );
     if (characterIndexes.length === 0 || isInScript(text, "Hans")) {
       return line;

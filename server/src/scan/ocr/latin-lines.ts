@@ -7,13 +7,15 @@ import { mergeLatinReadings } from "./merge-latin";
 import { LATIN_WORD } from "./merge-mixed-scripts";
 import { ENGLISH_MODEL, findTesseractModel, type TesseractModel } from "./tesseract-models";
 import { getConfidence, joinTokens } from "./tokens";
+import { hasNumberWithLetterO } from "./zeros";
 
 /** English has no accents to restore, so a line with this score needs no second reading. */
 const FINAL_ENGLISH_SCORE = 0.93;
 
 function isLatinLine({ model, tokens }: Line): boolean {
   const text = joinTokens(tokens);
-  return !model && LATIN_WORD.test(text) && !isInScript(text, "Hans");
+  const hasLatinText = LATIN_WORD.test(text) || hasNumberWithLetterO(tokens);
+  return !model && hasLatinText && !isInScript(text, "Hans");
 }
 
 function selectLatinModel(context: ReadingContext, lines: Line[]): TesseractModel {
@@ -38,7 +40,8 @@ export function refineLatinLines(context: ReadingContext, lines: Line[]): Promis
     if (!isLatinLine(line)) {
       return line;
     }
-    if (model === ENGLISH_MODEL && line.score >= FINAL_ENGLISH_SCORE) {
+    const isClearEnglish = model === ENGLISH_MODEL && line.score >= FINAL_ENGLISH_SCORE;
+    if (isClearEnglish && !hasNumberWithLetterO(line.tokens)) {
       return { ...line, model };
     }
     const words = await recognize(line.image, model);

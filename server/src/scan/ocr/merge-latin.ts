@@ -1,5 +1,6 @@
 import { alignReadings } from "./align-readings";
 import { getConfidence, joinTokens, type Token } from "./tokens";
+import { restoreZeros } from "./zeros";
 
 /** Tesseract's accents are reliable from this word confidence. */
 const MIN_ACCENT_CONFIDENCE = 0.3;
@@ -8,6 +9,7 @@ const MIN_LETTER_CONFIDENCE = 0.75;
 const CERTAIN_SPACE_PROBABILITY = 0.3;
 const POSSIBLE_SPACE_PROBABILITY = 0.002;
 const NON_ASCII_LETTER = /[^\P{L}\p{ASCII}]/u;
+const DIGIT = /\d/;
 const SINGLE_DIGIT = /^\d$/;
 /** The Latin models are confident of "¥" for ₹, "pg" for μg and "14" for ½, which PaddleOCR reads as 1/2. */
 const UNKNOWN_TO_TESSERACT = /[₹μ]|\/\d/;
@@ -45,7 +47,10 @@ function resolveConflict(paddle: Token[], tesseract: Token[]): Token[] {
   }
   // A digit where PaddleOCR read nothing may be a sign that Tesseract lacks: "220" for ₹20.
   const isInsertedDigit = paddle.length === 0 && SINGLE_DIGIT.test(joinTokens(tesseract));
-  return isInsertedDigit ? tesseract.map((token) => ({ ...token, confidence: 0 })) : tesseract;
+  const areDigitsUncertain = isInsertedDigit || DIGIT.test(joinTokens(paddle));
+  return tesseract.map((token) =>
+    areDigitsUncertain && DIGIT.test(token.text) ? { ...token, confidence: 0 } : token,
+  );
 }
 
 /**
@@ -53,9 +58,10 @@ function resolveConflict(paddle: Token[], tesseract: Token[]): Token[] {
  * Tesseract supplies the accents and spaces that PaddleOCR drops.
  */
 export function mergeLatinReadings(paddleCharacters: Token[], tesseractWords: Token[]): Token[] {
+  const segments = alignReadings(restoreZeros(paddleCharacters, tesseractWords), tesseractWords);
   const merged: Token[] = [];
   let followsInsertion = false;
-  for (const { isMatch, paddle, tesseract } of alignReadings(paddleCharacters, tesseractWords)) {
+  for (const { isMatch, paddle, tesseract } of segments) {
     if (isMatch) {
       // PaddleOCR's space may belong before the letters that it missed, so Tesseract decides.
       const spaceProbability = followsInsertion

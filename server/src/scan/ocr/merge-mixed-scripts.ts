@@ -1,4 +1,5 @@
 import { getConfidence, groupIntoWords, hasLowConfidence, joinTokens, type Token } from "./tokens";
+import { restoreZeros } from "./zeros";
 
 const MIN_PADDLE_CONFIDENCE = 0.8;
 const MIN_TESSERACT_CONFIDENCE = 0.7;
@@ -61,7 +62,7 @@ function confirmDigits(word: Token, paddleCharacters: Token[]): Token {
  */
 export function mergeMixedScripts(paddleCharacters: Token[], tesseractWords: Token[]): Token[] {
   const replacements = new Map<Token, Token[]>();
-  for (const paddleWord of groupIntoWords(paddleCharacters)) {
+  for (const paddleWord of groupIntoWords(restoreZeros(paddleCharacters, tesseractWords))) {
     const words = tesseractWords.filter(
       (word) => isWithin(word, paddleWord) && !replacements.has(word),
     );

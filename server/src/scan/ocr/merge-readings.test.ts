@@ -29,12 +29,15 @@ describe.each([
       ["ignores Tesseract's low-confidence letters", "peanut", "pcamut", 0.4, "peanut"],
       ["keeps the micro sign", "500 μg", "500 pg", 1, "500 μg"],
       ["keeps a fraction", "1/2 tablet", "14 tablet", 1, "1/2 tablet"],
+      ["restores a zero that PaddleOCR read as o", "5o0 mg", "500 mg", 0.9, "500 mg"],
+      ["keeps the Spanish word o between digits", "1o2", "1 o 2", 0.5, "1o2"],
     ] as const,
   },
   {
     merge: mergeMixedScripts,
     cases: [
       ["takes a Latin unit from PaddleOCR", "     500 mg", "गोली 500 09", 0.8, "गोली 500 mg"],
+      ["restores a zero that PaddleOCR read as o", "     5o0", "गोली 500", 0.9, "गोली 500"],
       ["keeps a letter that looks like a digit", "   3", "চা ও জল", 0.9, "চা ও জল"],
       ["keeps Cyrillic that looks like Latin", "KACCA", "КАССА", 0.9, "КАССА"],
       ["keeps Cyrillic that PaddleOCR reads in mixed case", "LeHa", "Цена", 0.9, "Цена"],
@@ -65,4 +68,13 @@ test("mergeLatinReadings gives no confidence to a digit that only Tesseract read
   const tokens = mergeLatinReadings(paddleCharacters, tesseractWords);
 
   expect(tokens.find(({ text }) => text === "2")?.confidence).toBe(0);
+});
+
+test("mergeLatinReadings gives no confidence to a digit that replaces PaddleOCR's", () => {
+  const paddleCharacters = createTokens("2.5 ml", /\S/g, 0.8);
+  const tesseractWords = createTokens("2.9 ml", /\S+/g, 0.9);
+
+  const tokens = mergeLatinReadings(paddleCharacters, tesseractWords);
+
+  expect(tokens.find(({ text }) => text === "9")?.confidence).toBe(0);
 });

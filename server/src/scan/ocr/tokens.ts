@@ -42,6 +42,11 @@ export function splitIntoCharacters(tokens: Token[]): Token[] {
   );
 }
 
+/** Converts `textIndex` in a result of `joinTokens` to an index in that of `splitIntoCharacters`. */
+export function getCharacterIndex(text: string, textIndex: number): number {
+  return Array.from(text.slice(0, textIndex).replaceAll(" ", "")).length;
+}
+
 /** Returns the mean confidence of the characters of `tokens`, or 0 if there are none. */
 export function getConfidence(tokens: Token[]): number {
   return getMean(splitIntoCharacters(tokens).map(({ confidence }) => confidence));

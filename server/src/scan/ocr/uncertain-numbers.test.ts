@@ -4,10 +4,10 @@ import { joinTokens } from "./tokens";
 import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
 
 /** Masks a reading in which only `lowConfidenceText` has a low confidence. */
-function maskReading(prefix: string, lowConfidenceText: string, suffix: string) {
+function maskReading(prefix: string, lowConfidenceText: string, suffix: string, confidence = 0.1) {
   const tokens = [prefix, lowConfidenceText, suffix].map((text, index) => ({
     text,
-    confidence: index === 1 ? 0.1 : 0.99,
+    confidence: index === 1 ? confidence : 0.99,
     spaceProbability: 0,
     left: 0,
     right: 0,
@@ -22,6 +22,26 @@ test("masks the whole number around a low-confidence digit, and no other", () =>
 test("keeps a number whose low-confidence digit is 0", () => {
   expect(maskReading("50", "0", " mg")).toBe("500 mg");
 });
+
+test("masks a number whose 0 has no confidence", () => {
+  expect(maskReading("50", "0", " mg", 0)).toBe("[?] mg");
+});
+
+test.each([
+  ["5o0 mg", "[?] mg"],
+  ["25Omg", "[?]mg"],
+  ["O.5 ml", "[?] ml"],
+  ["每5oo毫升", "每[?]毫升"],
+])("masks the number with a letter O in %s", (text, expectedText) => {
+  expect(maskUncertainNumbers(text)).toBe(expectedText);
+});
+
+test.each(["5oz", "1OD", "H2O", "O2", "No.5", "1 o 2", "25oC"])(
+  "keeps the letter O of %s",
+  (text) => {
+    expect(maskUncertainNumbers(text)).toBe(text);
+  },
+);
 
 test("masks a number with digits of two scripts", () => {
   expect(maskUncertainNumbers("ভাত 8৪০ টাকা")).toBe("ভাত [?] টাকা");
