@@ -77,6 +77,18 @@ test("reads the digits and the Latin unit of a Hindi dose exactly", async () => 
   ]);
 });
 
+test("reads the Latin unit of a Korean dose as letters", async () => {
+  expect(await readTexts(readScanFixture("korean-dose.png"), "ko")).toEqual([
+    "식후 650mg 복용하세요",
+  ]);
+});
+
+test("reads the zeros of an English dose as digits", async () => {
+  expect(await readTexts(readScanFixture("english-dose.png"), "en")).toEqual([
+    "Vitamin drops 500 mg every morning",
+  ]);
+});
+
 test("reads the rupee sign of each price", async () => {
   expect(await readTexts(readScanFixture("price-list.png"), "en")).toEqual([
     "Masala dosa ₹120",

@@ -1,10 +1,16 @@
-import { getConfidence, groupIntoWords, hasLowConfidence, joinTokens, type Token } from "./tokens";
+import { restoreLatinUnits } from "./latin-units";
+import {
+  getConfidence,
+  groupIntoWords,
+  hasLowConfidence,
+  isWithin,
+  joinTokens,
+  type Token,
+} from "./tokens";
 import { restoreZeros } from "./zeros";
 
 const MIN_PADDLE_CONFIDENCE = 0.8;
 const MIN_TESSERACT_CONFIDENCE = 0.7;
-/** The share of a Tesseract word that must lie within a PaddleOCR word for both to be the same text. */
-const MIN_OVERLAP_SHARE = 0.6;
 
 export const LATIN_WORD = /[A-Za-z]{2}/;
 export const ASCII_TEXT = /^\p{ASCII}+$/u;
@@ -19,11 +25,6 @@ const BENGALI_FOUR = "৪";
 /** Returns true if PaddleOCR's reading `text` cannot be of Cyrillic letters. */
 export function isDistinctlyLatin(text: string): boolean {
   return DISTINCTLY_LATIN_LETTER.test(text) && !CYRILLIC_CASE_PATTERN.test(text);
-}
-
-function isWithin(word: Token, outer: Token): boolean {
-  const overlap = Math.min(word.right, outer.right) - Math.max(word.left, outer.left);
-  return overlap >= MIN_OVERLAP_SHARE * (word.right - word.left);
 }
 
 /** PaddleOCR is confident of lookalikes too: "3" for Bengali ও, and "PECTOPAH" for РЕСТОРАН. */
@@ -44,36 +45,56 @@ function isPaddleBetter(paddleWord: Token, tesseractWords: Token[]): boolean {
   );
 }
 
-/** Gives a low-confidence `word` PaddleOCR's confidence, if PaddleOCR read the same digits there. */
-function confirmDigits(word: Token, paddleCharacters: Token[]): Token {
-  const paddleDigits = paddleCharacters.filter(
-    ({ text, left, right }) => /\d/.test(text) && left < word.right && right > word.left,
+/** Returns the characters of `word`, whose mean confidence would hide an uncertain digit. */
+function getCharacters(word: Token, paddleCharacters: Token[]): Token[] {
+  return paddleCharacters
+    .filter(({ left, right }) => left >= word.left && right <= word.right)
+    .map((character, index) => ({
+      ...character,
+      spaceProbability: index === 0 ? word.spaceProbability : 0,
+    }));
+}
+
+/** Raises the confidence of `word` if PaddleOCR read its digits too, or else sets it to 0. */
+function compareDigits(word: Token, paddleCharacters: Token[]): Token {
+  const digits = word.text.replace(/\P{Nd}/gu, "");
+  const characters = paddleCharacters.filter(
+    ({ left, right }) => left < word.right && right > word.left,
   );
-  const isConfirmed =
-    paddleDigits.map(({ text }) => text).join("") === word.text.replace(/\P{Nd}/gu, "");
-  return hasLowConfidence(word) && isConfirmed
-    ? { ...word, confidence: Math.max(word.confidence, getConfidence(paddleDigits)) }
-    : word;
+  if (!ASCII_TEXT.test(digits) || characters.length === 0) {
+    return word;
+  }
+  const paddleDigits = characters.filter(({ text }) => /\d/.test(text));
+  const paddleText = paddleDigits.map(({ text }) => text).join("");
+  if (paddleText === digits && hasLowConfidence(word)) {
+    return { ...word, confidence: Math.max(word.confidence, getConfidence(paddleDigits)) };
+  }
+  // `characters` may reach into the neighboring words.
+  return paddleText.includes(digits) ? word : { ...word, confidence: 0 };
 }
 
 /**
  * Merges two readings of a line in a script that PaddleOCR lacks. Tesseract's model for that script
  * garbles Latin words such as "mg", and some numbers, so those are taken from PaddleOCR.
  */
-export function mergeMixedScripts(paddleCharacters: Token[], tesseractWords: Token[]): Token[] {
+export function mergeMixedScripts(paddleReading: Token[], tesseractReading: Token[]): Token[] {
+  const paddleCharacters = restoreZeros(paddleReading, tesseractReading);
+  const tesseractWords = restoreLatinUnits(paddleCharacters, tesseractReading);
   const replacements = new Map<Token, Token[]>();
-  for (const paddleWord of groupIntoWords(restoreZeros(paddleCharacters, tesseractWords))) {
+  for (const paddleWord of groupIntoWords(paddleCharacters)) {
     const words = tesseractWords.filter(
       (word) => isWithin(word, paddleWord) && !replacements.has(word),
     );
     if (paddleWord.confidence >= MIN_PADDLE_CONFIDENCE && isPaddleBetter(paddleWord, words)) {
       words.forEach((word, index) => {
         const replacement = { ...paddleWord, spaceProbability: word.spaceProbability };
-        replacements.set(word, index === 0 ? [replacement] : []);
+        replacements.set(word, index === 0 ? getCharacters(replacement, paddleCharacters) : []);
       });
     }
   }
-  return tesseractWords.flatMap(
-    (word) => replacements.get(word) ?? confirmDigits(word, paddleCharacters),
-  );
+  return tesseractWords.flatMap((word) => {
+    // PaddleOCR cannot confirm a number that was taken from its own reading.
+    const isFromPaddle = !tesseractReading.includes(word);
+    return replacements.get(word) ?? (isFromPaddle ? word : compareDigits(word, paddleCharacters));
+  });
 }

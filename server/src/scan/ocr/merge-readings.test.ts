@@ -78,3 +78,44 @@ test("mergeLatinReadings gives no confidence to a digit that replaces PaddleOCR'
 
   expect(tokens.find(({ text }) => text === "9")?.confidence).toBe(0);
 });
+
+describe("mergeMixedScripts, where Tesseract reads a Latin unit as digits,", () => {
+  const tesseractWords = createTokens("식후 650079", /\S+/g, 0.8);
+
+  test("takes the dose from PaddleOCR even at a low confidence", () => {
+    const paddleCharacters = createTokens("   650mg", /\S/g, 0.5);
+
+    expect(joinTokens(mergeMixedScripts(paddleCharacters, tesseractWords))).toBe("식후 650mg");
+  });
+
+  test("gives no confidence to a dose whose number the readings dispute", () => {
+    const paddleCharacters = createTokens("   850mg", /\S/g, 0.5);
+
+    expect(mergeMixedScripts(paddleCharacters, tesseractWords).at(-1)?.confidence).toBe(0);
+  });
+});
+
+test("mergeMixedScripts gives no confidence to a number that PaddleOCR read differently", () => {
+  const paddleCharacters = createTokens("     75", /\S/g, 0.5);
+  const tesseractWords = createTokens("गोली 15", /\S+/g, 0.9);
+
+  expect(mergeMixedScripts(paddleCharacters, tesseractWords).at(-1)?.confidence).toBe(0);
+});
+
+test("mergeMixedScripts ignores the digits that PaddleOCR read within another script's word", () => {
+  const paddleCharacters = createTokens("  60500mg", /\S/g, 0.5);
+  const tesseractWords = createTokens("गोली50009", /\D+|\d+/g, 0.9);
+
+  expect(joinTokens(mergeMixedScripts(paddleCharacters, tesseractWords))).toBe("गोली500mg");
+});
+
+test("mergeMixedScripts keeps the low confidence of one digit in a word from PaddleOCR", () => {
+  const paddleCharacters = createTokens("    10.5mg", /\S/g, 0.99).map((character) =>
+    character.text === "1" ? { ...character, confidence: 0.1 } : character,
+  );
+  const tesseractWords = createTokens("गोली 0.5ाए", /\S+/g, 0.7);
+
+  const tokens = mergeMixedScripts(paddleCharacters, tesseractWords);
+
+  expect(tokens.find(({ text }) => text === "1")?.confidence).toBe(0.1);
+});

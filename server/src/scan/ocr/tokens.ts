@@ -18,9 +18,16 @@ const MIN_SPACE_PROBABILITY = 0.08;
 const MAX_LETTER_GAP = 12;
 /** A recognizer mostly stays below this on a glyph that it does not know. */
 const MIN_TOKEN_CONFIDENCE = 0.6;
+/** The share of a Tesseract word that must lie within a PaddleOCR word for both to be the same text. */
+const MIN_OVERLAP_SHARE = 0.6;
 
 export function hasLowConfidence({ confidence }: Token): boolean {
   return confidence < MIN_TOKEN_CONFIDENCE;
+}
+
+export function isWithin(word: Token, outer: Token): boolean {
+  const overlap = Math.min(word.right, outer.right) - Math.max(word.left, outer.left);
+  return overlap >= MIN_OVERLAP_SHARE * (word.right - word.left);
 }
 
 function hasSpaceBefore({ spaceProbability }: Token): boolean {

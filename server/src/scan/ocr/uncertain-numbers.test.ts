@@ -29,6 +29,7 @@ test("masks a number whose 0 has no confidence", () => {
 
 test.each([
   ["5o0 mg", "[?] mg"],
+  ["drops5o0mg", "drops[?]mg"],
   ["25Omg", "[?]mg"],
   ["O.5 ml", "[?] ml"],
   ["每5oo毫升", "每[?]毫升"],
@@ -36,7 +37,7 @@ test.each([
   expect(maskUncertainNumbers(text)).toBe(expectedText);
 });
 
-test.each(["5oz", "1OD", "H2O", "O2", "No.5", "1 o 2", "25oC"])(
+test.each(["5oz", "1OD", "H2O", "Fe2O3", "O2", "No.5", "1 o 2", "25oC"])(
   "keeps the letter O of %s",
   (text) => {
     expect(maskUncertainNumbers(text)).toBe(text);

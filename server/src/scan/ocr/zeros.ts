@@ -1,8 +1,13 @@
 import { getCharacterIndex, joinTokens, type Token } from "./tokens";
 
-/** A number with the letter O in it, such as 5o0 or O.5. It does not match 5oz, 1OD or H2O. */
-export const NUMBERS_WITH_LETTER_O =
-  /(?<![\p{sc=Latin}\d])(?:\d[\d.,]*o|o[.,]\d)(?:[.,]?[\do])*(?=(?:[km]?g|mcg|ml)?(?![\p{sc=Latin}\d]))/giu;
+/** PaddleOCR may drop the space after a word. One or two letters start a formula, such as H2O. */
+const NUMBER_START = String.raw`(?:(?<![\p{sc=Latin}\d])|(?<=\p{sc=Latin}{3})(?=\d))`;
+const DIGITS_WITH_O = String.raw`(?:\d[\d.,]*o|o[.,]\d)(?:[.,]?[\do])*`;
+/** Only a unit may follow, which excludes 5oz and 1OD. */
+const NUMBER_END = String.raw`(?=(?:[km]?g|mcg|ml)?(?![\p{sc=Latin}\d]))`;
+
+/** Matches 5o0 and O.5. */
+export const NUMBERS_WITH_LETTER_O = new RegExp(NUMBER_START + DIGITS_WITH_O + NUMBER_END, "giu");
 
 export function hasNumberWithLetterO(tokens: Token[]): boolean {
   return joinTokens(tokens).match(NUMBERS_WITH_LETTER_O) !== null;
