@@ -2,6 +2,9 @@ import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { shareAsync } from "expo-sharing";
 import { Share } from "react-native";
 
+import { GUEST_OWNER_ID } from "@/src/lib/data/owners";
+import { deleteAllTranslations } from "@/src/lib/data/translations";
+
 import { sentRequests, setOnline } from "./support/fake-network";
 import { cacheFiles } from "./support/fake-storage";
 import { expectRows, findRow, listRows, runRowAction } from "./support/history-actions";
@@ -82,6 +85,15 @@ describe("a note", () => {
     await pressButton("Cancel");
 
     expect(screen.getByLabelText("Your note")).toHaveDisplayValue("Ask at the gate");
+  });
+
+  test("is saved even if its entry was deleted while it was typed", async () => {
+    const { database } = await typeNote("Ask at the gate");
+    await deleteAllTranslations(database, GUEST_OWNER_ID, { includesStarred: true }, new Date());
+
+    await pressButton("Save");
+
+    expect(await screen.findByText("Ask at the gate")).toBeOnTheScreen();
   });
 
   test("is refused above 500 characters", async () => {

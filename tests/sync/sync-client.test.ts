@@ -6,6 +6,7 @@ import { getSyncSummary } from "@/src/lib/data/sync-state";
 import {
   deleteTranslation,
   insertTranslation,
+  restoreTranslation,
   updateTranslation,
 } from "@/src/lib/data/translations";
 import { createServerBackup } from "@/tests/support/server-backup";
@@ -95,6 +96,12 @@ test("does not upload the records of another account on the same phone", async (
   expect(await tablet.listAll()).toMatchObject([record]);
 });
 
+test("does not restore a record that left no tombstone", async () => {
+  await restoreTranslation(tablet.database, tablet.ownerId, record, new Date());
+
+  expect(await tablet.listAll()).toEqual([]);
+});
+
 test("reports no change when the server returns only what the phone pushed", async () => {
   const onTranslationsChanged = vi.fn();
 
@@ -154,6 +161,16 @@ describe("with a record on both devices", () => {
     await syncDevicesInOrder(tablet, phone);
 
     expect(await phone.listAll()).toMatchObject([{ note: "from the tablet" }]);
+  });
+
+  test("a restored record wins over its deletion, even with a clock a year behind", async () => {
+    await deleteTranslation(phone.database, phone.ownerId, record.id, new Date());
+    await syncDevicesInOrder(phone, tablet);
+    await restoreTranslation(tablet.database, tablet.ownerId, record, new Date("2025-03-01"));
+
+    await syncDevicesInOrder(tablet, phone);
+
+    expect(await phone.listAll()).toMatchObject([{ id: record.id }]);
   });
 
   test("a pulled edit keeps the stored explanation", async () => {

@@ -1,7 +1,7 @@
 import type { Translation } from "@lehja/contract";
 
 import type { Database, Queries } from "./database";
-import { upsertRows } from "./record-writes";
+import { deleteRows, upsertRows } from "./record-writes";
 import { fromRow, toRow, type TranslationRow } from "./translation-rows";
 
 export type TranslationChanges = Partial<Pick<Translation, "starred" | "note">>;
@@ -52,6 +52,25 @@ export function updateTranslation(
        WHERE ownerId = ? AND id = ?`,
       [starred, note, searchText, now.toISOString(), ownerId, id],
     );
+  });
+}
+
+/** Replaces the tombstone of `translation`, if it has one, with a newer pending row. */
+export function restoreTranslation(
+  database: Database,
+  ownerId: string,
+  translation: Translation,
+  now: Date,
+): Promise<void> {
+  return database.runTransaction(async (transaction) => {
+    const [nextVersion] = await transaction.selectRows<{ updatedAt: string }>(
+      `SELECT ${NEXT_UPDATE_TIME_SQL} AS updatedAt FROM tombstones WHERE ownerId = ? AND id = ?`,
+      [now.toISOString(), ownerId, translation.id],
+    );
+    if (nextVersion) {
+      await deleteRows(transaction, "tombstones", ownerId, [translation]);
+      await insertTranslation(transaction, ownerId, { ...translation, ...nextVersion });
+    }
   });
 }
 

@@ -4,6 +4,7 @@ import { randomUUID } from "expo-crypto";
 
 import {
   insertTranslation,
+  restoreTranslation,
   updateTranslation,
   type TranslationChanges,
 } from "@/src/lib/data/translations";
@@ -60,5 +61,13 @@ export function editTranslation(id: string, changes: TranslationChanges): AppThu
   return async (dispatch, getState, { database }) => {
     await updateTranslation(database, selectOwnerId(getState()), id, changes, new Date());
     dispatch(recordsChanged());
+  };
+}
+
+/** Restores `translation` first, if another device deleted it while `note` was being typed. */
+export function editNote(translation: Translation, note: string | null): AppThunk {
+  return async (dispatch, getState, { database }) => {
+    await restoreTranslation(database, selectOwnerId(getState()), translation, new Date());
+    await dispatch(editTranslation(translation.id, { note }));
   };
 }

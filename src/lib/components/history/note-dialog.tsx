@@ -8,7 +8,7 @@ import { AppText } from "@/src/lib/components/app-text";
 import { TextField } from "@/src/lib/components/text-field";
 import { useAsyncAction } from "@/src/lib/hooks/use-async-action";
 import { useAppDispatch } from "@/src/lib/hooks/use-store";
-import { editTranslation } from "@/src/lib/store/records";
+import { editNote } from "@/src/lib/store/records";
 
 type Props = { translation: Translation; onClose: () => void };
 
@@ -26,7 +26,7 @@ export function NoteDialog({ translation, onClose }: Props): ReactElement {
 
   async function saveNote(): Promise<void> {
     if (note !== savedNote) {
-      await dispatch(editTranslation(translation.id, { note: note === "" ? null : note }));
+      await dispatch(editNote(translation, note === "" ? null : note));
     }
     onClose();
   }
