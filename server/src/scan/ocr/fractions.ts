@@ -12,7 +12,7 @@ function joinFractionDigits(text: string): string | undefined {
   return text.match(FRACTION_DIGITS)?.join();
 }
 
-/** Sets the confidence of each number that may be a fraction to 0, unless Tesseract reads it too. */
+/** Marks each number that may be a fraction as disputed, unless Tesseract reads it too. */
 export function checkFractions(context: ReadingContext, lines: Line[]): Promise<Line[]> {
   return context.tesseractPool.mapItems(lines, async (line, recognize) => {
     context.throwIfCancelled();
@@ -28,7 +28,7 @@ export function checkFractions(context: ReadingContext, lines: Line[]): Promise<
       return line;
     }
     const tokens = splitIntoCharacters(line.tokens).map((character, index) =>
-      characterIndexes.includes(index) ? { ...character, confidence: 0 } : character,
+      characterIndexes.includes(index) ? { ...character, isDisputed: true } : character,
     );
     return { ...line, tokens };
   });

@@ -1,18 +1,20 @@
+import { UNIT_PATTERN } from "./number-patterns";
 import { getCharacterIndex, getConfidence, isWithin, joinTokens, type Token } from "./tokens";
+import { hasAsciiDigit } from "./uncertain-numbers";
 
-const QUANTITIES = /(\d+(?:[.,]\d+)*) ?(?:mcg|ml|[km]?g|kcal|iu)/gi;
-const DIGIT = /\d/;
+const QUANTITIES = new RegExp(String.raw`(\d+(?:[.,]\d+)*) ?(${UNIT_PATTERN})`, "gi");
 const LETTER = /\p{L}/u;
 
-type Quantity = { token: Token; number: string };
+type Quantity = { token: Token; number: string; unit: string };
 
 /** Returns each number with a Latin unit as one token, with the confidence of the number alone. */
 function findQuantities(paddleCharacters: Token[]): Quantity[] {
   const paddleText = joinTokens(paddleCharacters);
-  return Array.from(paddleText.matchAll(QUANTITIES), ({ 0: text, 1: number = "", index }) => {
+  return Array.from(paddleText.matchAll(QUANTITIES), (match) => {
+    const [text, number = "", unit = ""] = match;
     const characters = paddleCharacters.slice(
-      getCharacterIndex(paddleText, index),
-      getCharacterIndex(paddleText, index + text.length),
+      getCharacterIndex(paddleText, match.index),
+      getCharacterIndex(paddleText, match.index + text.length),
     );
     const token = {
       text,
@@ -21,24 +23,24 @@ function findQuantities(paddleCharacters: Token[]): Quantity[] {
       left: Math.min(...characters.map(({ left }) => left)),
       right: Math.max(...characters.map(({ right }) => right)),
     };
-    return { token, number };
+    return { token, number, unit };
   });
 }
 
 /** PaddleOCR reads parts of other scripts' letters as digits, such as 60 for the Tamil ரை. */
-function isLookalikeDigit({ text, left, right }: Token, tesseractWords: Token[]): boolean {
-  const center = (left + right) / 2;
+function isHomoglyphDigit(character: Token, tesseractWords: Token[]): boolean {
+  const center = (character.left + character.right) / 2;
   return (
-    DIGIT.test(text) &&
+    hasAsciiDigit(character) &&
     tesseractWords.some(
-      (word) => word.left <= center && center <= word.right && !DIGIT.test(word.text),
+      (word) => word.left <= center && center <= word.right && !hasAsciiDigit(word),
     )
   );
 }
 
-/** Tesseract writes at most one digit for each letter of the unit, and two for m. */
-function isSameQuantity(tesseractText: string, { token, number }: Quantity): boolean {
-  const maxLength = token.text.replace(" ", "").replace("m", "mm").length;
+/** Tesseract writes at most one digit for each letter of `unit`, and two for m. */
+function isSameQuantity(tesseractText: string, { number, unit }: Quantity): boolean {
+  const maxLength = number.length + unit.length + (unit.includes("m") ? 1 : 0);
   return tesseractText.startsWith(number) && tesseractText.replaceAll(" ", "").length <= maxLength;
 }
 
@@ -52,9 +54,8 @@ function restoreUnit(tesseractWords: Token[], quantity: Quantity): Token[] {
   }
   const replacement = {
     ...token,
-    confidence: isSameQuantity(text, quantity)
-      ? Math.max(token.confidence, getConfidence(words))
-      : 0,
+    confidence: Math.max(token.confidence, getConfidence(words)),
+    isDisputed: !isSameQuantity(text, quantity),
     spaceProbability: firstWord.spaceProbability,
   };
   return tesseractWords.toSpliced(tesseractWords.indexOf(firstWord), words.length, replacement);
@@ -66,7 +67,7 @@ function restoreUnit(tesseractWords: Token[], quantity: Quantity): Token[] {
  */
 export function restoreLatinUnits(paddleCharacters: Token[], tesseractWords: Token[]): Token[] {
   const characters = paddleCharacters.filter(
-    (character) => !isLookalikeDigit(character, tesseractWords),
+    (character) => !isHomoglyphDigit(character, tesseractWords),
   );
   return findQuantities(characters).reduce(restoreUnit, tesseractWords);
 }

@@ -2,7 +2,7 @@ import type { Script } from "@lehja/contract";
 
 import { RELIABLE_SCORE, type Line } from "./line-reading";
 import { getAspectRatio } from "./line-region";
-import { getConfidence, joinTokens, type Token } from "./tokens";
+import { getConfidence, joinTokens } from "./tokens";
 
 /** An `uncertain` reading is too often wrong to show, but some of its words may be correct. */
 type Legibility = "legible" | "uncertain" | "illegible";
@@ -21,12 +21,6 @@ const MIN_CONFIDENCE_BY_SCRIPT: Partial<Record<Script, number>> = {
 const MIN_WORD_ASPECT_RATIO = 3;
 const ALPHANUMERICS = /[\p{L}\p{M}\p{N}]/gu;
 const LETTER = /\p{L}/u;
-const NUMBER = /^[\d.,]+$/;
-
-/** Such a number is masked, so it says nothing about the rest of its line. */
-function isDisputedNumber({ text, confidence }: Token): boolean {
-  return confidence === 0 && NUMBER.test(text);
-}
 
 function getMinConfidence({ tokens, model }: Line): number {
   // A misread number looks as plausible as the correct one.
@@ -38,7 +32,7 @@ function getMinConfidence({ tokens, model }: Line): number {
 
 export function getLegibility(line: Line): Legibility {
   const length = joinTokens(line.tokens).match(ALPHANUMERICS)?.length ?? 0;
-  const confidence = getConfidence(line.tokens.filter((token) => !isDisputedNumber(token)));
+  const confidence = getConfidence(line.tokens);
   const isLongOrReliable = length >= MIN_LONG_TEXT_LENGTH || confidence >= RELIABLE_SCORE;
   if (length === 0 || line.score < MIN_TEXT_SCORE || !isLongOrReliable) {
     return "illegible";

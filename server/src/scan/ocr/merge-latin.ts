@@ -1,5 +1,6 @@
 import { alignReadings } from "./align-readings";
 import { getConfidence, joinTokens, type Token } from "./tokens";
+import { disputeDigits, hasAsciiDigit } from "./uncertain-numbers";
 import { restoreZeros } from "./zeros";
 
 /** Tesseract's accents are reliable from this word confidence. */
@@ -9,7 +10,6 @@ const MIN_LETTER_CONFIDENCE = 0.75;
 const CERTAIN_SPACE_PROBABILITY = 0.3;
 const POSSIBLE_SPACE_PROBABILITY = 0.002;
 const NON_ASCII_LETTER = /[^\P{L}\p{ASCII}]/u;
-const DIGIT = /\d/;
 const SINGLE_DIGIT = /^\d$/;
 /** The Latin models are confident of "¥" for ₹, "pg" for μg and "14" for ½, which PaddleOCR reads as 1/2. */
 const UNKNOWN_TO_TESSERACT = /[₹μ]|\/\d/;
@@ -47,10 +47,7 @@ function resolveConflict(paddle: Token[], tesseract: Token[]): Token[] {
   }
   // A digit where PaddleOCR read nothing may be a sign that Tesseract lacks: "220" for ₹20.
   const isInsertedDigit = paddle.length === 0 && SINGLE_DIGIT.test(joinTokens(tesseract));
-  const areDigitsUncertain = isInsertedDigit || DIGIT.test(joinTokens(paddle));
-  return tesseract.map((token) =>
-    areDigitsUncertain && DIGIT.test(token.text) ? { ...token, confidence: 0 } : token,
-  );
+  return isInsertedDigit || paddle.some(hasAsciiDigit) ? disputeDigits(tesseract) : tesseract;
 }
 
 /**

@@ -7,6 +7,7 @@ import {
   joinTokens,
   type Token,
 } from "./tokens";
+import { hasAsciiDigit } from "./uncertain-numbers";
 import { restoreZeros } from "./zeros";
 
 const MIN_PADDLE_CONFIDENCE = 0.8;
@@ -55,7 +56,7 @@ function getCharacters(word: Token, paddleCharacters: Token[]): Token[] {
     }));
 }
 
-/** Raises the confidence of `word` if PaddleOCR read its digits too, or else sets it to 0. */
+/** Raises the confidence of `word` if PaddleOCR read its digits too, or else marks it as disputed. */
 function compareDigits(word: Token, paddleCharacters: Token[]): Token {
   const digits = word.text.replace(/\P{Nd}/gu, "");
   const characters = paddleCharacters.filter(
@@ -64,13 +65,13 @@ function compareDigits(word: Token, paddleCharacters: Token[]): Token {
   if (!ASCII_TEXT.test(digits) || characters.length === 0) {
     return word;
   }
-  const paddleDigits = characters.filter(({ text }) => /\d/.test(text));
+  const paddleDigits = characters.filter(hasAsciiDigit);
   const paddleText = paddleDigits.map(({ text }) => text).join("");
   if (paddleText === digits && hasLowConfidence(word)) {
     return { ...word, confidence: Math.max(word.confidence, getConfidence(paddleDigits)) };
   }
   // `characters` may reach into the neighboring words.
-  return paddleText.includes(digits) ? word : { ...word, confidence: 0 };
+  return paddleText.includes(digits) ? word : { ...word, isDisputed: true };
 }
 
 /**
@@ -92,9 +93,7 @@ export function mergeMixedScripts(paddleReading: Token[], tesseractReading: Toke
       });
     }
   }
-  return tesseractWords.flatMap((word) => {
-    // PaddleOCR cannot confirm a number that was taken from its own reading.
-    const isFromPaddle = !tesseractReading.includes(word);
-    return replacements.get(word) ?? (isFromPaddle ? word : compareDigits(word, paddleCharacters));
-  });
+  return tesseractWords.flatMap(
+    (word) => replacements.get(word) ?? compareDigits(word, paddleCharacters),
+  );
 }

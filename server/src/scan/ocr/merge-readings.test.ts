@@ -4,6 +4,7 @@ import { mergeHanReadings } from "./merge-han";
 import { mergeLatinReadings } from "./merge-latin";
 import { mergeMixedScripts } from "./merge-mixed-scripts";
 import { joinTokens, type Token } from "./tokens";
+import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
 
 const COLUMN_WIDTH = 20;
 
@@ -16,6 +17,10 @@ function createTokens(text: string, pattern: RegExp, confidence: number): Token[
     left: index * COLUMN_WIDTH,
     right: (index + match.length) * COLUMN_WIDTH,
   }));
+}
+
+function getMaskedText(tokens: Token[]) {
+  return maskUncertainNumbers(joinTokens(tokens.map(markUncertainDigits)));
 }
 
 describe.each([
@@ -61,22 +66,22 @@ describe.each([
   });
 });
 
-test("mergeLatinReadings gives no confidence to a digit that only Tesseract read", () => {
+test("mergeLatinReadings disputes a digit that only Tesseract read", () => {
   const paddleCharacters = createTokens("Tea  50", /\S/g, 0.99);
   const tesseractWords = createTokens("Tea 250", /\S+/g, 0.9);
 
   const tokens = mergeLatinReadings(paddleCharacters, tesseractWords);
 
-  expect(tokens.find(({ text }) => text === "2")?.confidence).toBe(0);
+  expect(getMaskedText(tokens)).toBe("Tea [?]");
 });
 
-test("mergeLatinReadings gives no confidence to a digit that replaces PaddleOCR's", () => {
+test("mergeLatinReadings disputes a digit that replaces PaddleOCR's", () => {
   const paddleCharacters = createTokens("2.5 ml", /\S/g, 0.8);
   const tesseractWords = createTokens("2.9 ml", /\S+/g, 0.9);
 
   const tokens = mergeLatinReadings(paddleCharacters, tesseractWords);
 
-  expect(tokens.find(({ text }) => text === "9")?.confidence).toBe(0);
+  expect(getMaskedText(tokens)).toBe("[?] ml");
 });
 
 describe("mergeMixedScripts, where Tesseract reads a Latin unit as digits,", () => {
@@ -88,18 +93,18 @@ describe("mergeMixedScripts, where Tesseract reads a Latin unit as digits,", () 
     expect(joinTokens(mergeMixedScripts(paddleCharacters, tesseractWords))).toBe("식후 650mg");
   });
 
-  test("gives no confidence to a dose whose number the readings dispute", () => {
+  test("disputes a dose whose number differs between the readings", () => {
     const paddleCharacters = createTokens("   850mg", /\S/g, 0.5);
 
-    expect(mergeMixedScripts(paddleCharacters, tesseractWords).at(-1)?.confidence).toBe(0);
+    expect(getMaskedText(mergeMixedScripts(paddleCharacters, tesseractWords))).toBe("식후 [?]mg");
   });
 });
 
-test("mergeMixedScripts gives no confidence to a number that PaddleOCR read differently", () => {
+test("mergeMixedScripts disputes a number that PaddleOCR read differently", () => {
   const paddleCharacters = createTokens("     75", /\S/g, 0.5);
   const tesseractWords = createTokens("गोली 15", /\S+/g, 0.9);
 
-  expect(mergeMixedScripts(paddleCharacters, tesseractWords).at(-1)?.confidence).toBe(0);
+  expect(getMaskedText(mergeMixedScripts(paddleCharacters, tesseractWords))).toBe("गोली [?]");
 });
 
 test("mergeMixedScripts ignores the digits that PaddleOCR read within another script's word", () => {

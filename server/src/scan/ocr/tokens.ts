@@ -5,6 +5,8 @@ export type Token = {
   text: string;
   /** From 0 to 1. */
   confidence: number;
+  /** True if the other recognizer contradicts the token's digits. Its number is then masked. */
+  isDisputed?: boolean;
   /** The probability that a space precedes the token. */
   spaceProbability: number;
   /** The token's extent along the line's color image, in pixels. */

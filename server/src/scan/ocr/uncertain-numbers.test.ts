@@ -4,10 +4,16 @@ import { joinTokens } from "./tokens";
 import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
 
 /** Masks a reading in which only `lowConfidenceText` has a low confidence. */
-function maskReading(prefix: string, lowConfidenceText: string, suffix: string, confidence = 0.1) {
+function maskReading(
+  prefix: string,
+  lowConfidenceText: string,
+  suffix: string,
+  isDisputed = false,
+) {
   const tokens = [prefix, lowConfidenceText, suffix].map((text, index) => ({
     text,
-    confidence: index === 1 ? confidence : 0.99,
+    confidence: index === 1 ? 0.1 : 0.99,
+    isDisputed: index === 1 && isDisputed,
     spaceProbability: 0,
     left: 0,
     right: 0,
@@ -23,13 +29,14 @@ test("keeps a number whose low-confidence digit is 0", () => {
   expect(maskReading("50", "0", " mg")).toBe("500 mg");
 });
 
-test("masks a number whose 0 has no confidence", () => {
-  expect(maskReading("50", "0", " mg", 0)).toBe("[?] mg");
+test("masks a number whose 0 is disputed", () => {
+  expect(maskReading("50", "0", " mg", true)).toBe("[?] mg");
 });
 
 test.each([
   ["5o0 mg", "[?] mg"],
   ["drops5o0mg", "drops[?]mg"],
+  ["1o00IU", "[?]IU"],
   ["25Omg", "[?]mg"],
   ["O.5 ml", "[?] ml"],
   ["每5oo毫升", "每[?]毫升"],

@@ -1,7 +1,7 @@
 import { NUMBER_MASK } from "@lehja/contract";
 
+import { NUMBERS_WITH_LETTER_O } from "./number-patterns";
 import { hasLowConfidence, type Token } from "./tokens";
-import { NUMBERS_WITH_LETTER_O } from "./zeros";
 
 const DIGITS = /\p{Nd}/gu;
 const DIGITS_EXCEPT_ZERO = /[^\P{Nd}0]/gu;
@@ -10,12 +10,22 @@ const NUMBERS = /[\p{Nd}\uFFFD]+(?:[.,/][\p{Nd}\uFFFD]+)*/gu;
 const ASCII_DIGIT = /\d/;
 const NON_ASCII_DIGIT = /[^\P{Nd}\d]/u;
 
-/** Marks the digits of a low-confidence `token` for `maskUncertainNumbers`. */
+export function hasAsciiDigit({ text }: Token): boolean {
+  return ASCII_DIGIT.test(text);
+}
+
+export function disputeDigits(tokens: Token[]): Token[] {
+  return tokens.map((token) => (hasAsciiDigit(token) ? { ...token, isDisputed: true } : token));
+}
+
+/** Marks the digits of a disputed or low-confidence `token` for `maskUncertainNumbers`. */
 export function markUncertainDigits(token: Token): Token {
-  // A low confidence in a zero only means that it resembles O. With no confidence, it is disputed.
-  const uncertainDigits = token.confidence === 0 ? DIGITS : DIGITS_EXCEPT_ZERO;
-  const text = token.text.replace(uncertainDigits, DIGIT_MARKER);
-  return hasLowConfidence(token) && text !== token.text ? { ...token, text } : token;
+  if (!token.isDisputed && !hasLowConfidence(token)) {
+    return token;
+  }
+  // A low confidence in 0 only means that it may be the letter O.
+  const text = token.text.replace(token.isDisputed ? DIGITS : DIGITS_EXCEPT_ZERO, DIGIT_MARKER);
+  return text === token.text ? token : { ...token, text };
 }
 
 function isUncertainNumber(number: string): boolean {
