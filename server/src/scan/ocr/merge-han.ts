@@ -2,6 +2,7 @@ import { isInScript } from "../../detection/scripts";
 import { alignReadings } from "./align-readings";
 import { ASCII_TEXT } from "./merge-mixed-scripts";
 import { getConfidence, hasLowConfidence, joinTokens, type Token } from "./tokens";
+import { disputeDigits, hasAsciiDigit } from "./uncertain-numbers";
 
 const MIN_PADDLE_CONFIDENCE = 0.8;
 
@@ -18,7 +19,8 @@ function mergeSameCharacter(paddle: Token, tesseract: Token): Token {
   };
 }
 
-function resolveConflict(paddle: Token[], tesseract: Token[]): Token[] {
+function resolveConflict(paddle: Token[], tesseractReading: Token[]): Token[] {
+  const tesseract = paddle.some(hasAsciiDigit) ? disputeDigits(tesseractReading) : tesseractReading;
   const isAscii = ASCII_TEXT.test(joinTokens([...paddle, ...tesseract]));
   if (isAscii && getConfidence(paddle) >= MIN_PADDLE_CONFIDENCE) {
     return paddle;

@@ -124,3 +124,10 @@ test("mergeMixedScripts keeps the low confidence of one digit in a word from Pad
 
   expect(tokens.find(({ text }) => text === "1")?.confidence).toBe(0.1);
 });
+
+test("mergeHanReadings disputes a digit that replaces PaddleOCR's", () => {
+  const paddleCharacters = createTokens("2.5克", /\S/g, 0.7);
+  const tesseractWords = createTokens("2.9克", /\S+/g, 0.9);
+
+  expect(getMaskedText(mergeHanReadings(paddleCharacters, tesseractWords))).toBe("[?]克");
+});
