@@ -1,3 +1,5 @@
+import { getMean } from "../../server/src/statistics";
+
 export type ScoredPair = { output: string; reference: string };
 
 type NgramCounts = { outputCount: number; referenceCount: number; matchCount: number };
@@ -43,10 +45,6 @@ function countNgrams(
     }
   }
   return counts;
-}
-
-function getMean(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
 /** Returns the corpus-level chrF++ of `pairs`, from 0 to 1, with sacreBLEU's default settings. */

@@ -1,3 +1,5 @@
+import { getSum } from "../statistics";
+
 /** A failed check of a model's reply. Any problem causes the one retry. */
 export type Problem = {
   /** A `fatal` problem rejects the reply. The others rank it; see `getPenalty`. */
@@ -19,5 +21,5 @@ export function isFatal(problem: Problem): boolean {
 
 /** Returns a number by which replies are ranked. Lower is better. */
 export function getPenalty(problems: Problem[]): number {
-  return problems.reduce((sum, { severity }) => sum + PENALTY_BY_SEVERITY[severity], 0);
+  return getSum(problems.map(({ severity }) => PENALTY_BY_SEVERITY[severity]));
 }

@@ -2,6 +2,7 @@ import type { Flag, Mode } from "@lehja/contract";
 
 import { isFatal, type Problem, type Review } from "../inference/reply-review";
 import type { TextPair } from "../safety/text-pair";
+import { getSum } from "../statistics";
 import { reviewText } from "../translation/text-review";
 
 /** `mayStayUnchanged` is true for a block that has no words, or may be in the target language. */
@@ -34,7 +35,7 @@ function reviewBlock(block: BlockTranslation, mode: Mode): Review<Flag[]> {
 }
 
 function getSourceLength(blocks: TextPair[]): number {
-  return blocks.reduce((length, { sourceText }) => length + sourceText.length, 0);
+  return getSum(blocks.map(({ sourceText }) => sourceText.length));
 }
 
 /**

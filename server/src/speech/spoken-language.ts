@@ -3,6 +3,7 @@ import { canTranscribeLanguage } from "@lehja/contract";
 import { MIN_DETECTION_CONFIDENCE } from "../detection/language-detector";
 import { ApiError } from "../http/api-error";
 import type { Transcription } from "../inference/transcriber";
+import { getSum } from "../statistics";
 import { findLanguageTag } from "./whisper-languages";
 
 /** The languages of a group differ more in writing than in everyday speech. */
@@ -41,9 +42,8 @@ function listPredictions({
 
 /** Hindi at 0.5 and Urdu at 0.4 is a confident answer, so a group's probabilities add up. */
 function getConfidence(detectedTag: string, predictions: Prediction[]): number {
-  return predictions
-    .filter(({ tag }) => getConfusableTags(detectedTag).includes(tag))
-    .reduce((sum, { probability }) => sum + probability, 0);
+  const group = predictions.filter(({ tag }) => getConfusableTags(detectedTag).includes(tag));
+  return getSum(group.map(({ probability }) => probability));
 }
 
 /** Returns the tag of the language that the recogniser detected, or throws `language_uncertain`. */

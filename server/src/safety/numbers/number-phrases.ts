@@ -1,3 +1,4 @@
+import { getSum } from "../../statistics";
 import type { Unit } from "./terms";
 import type { Token } from "./tokens";
 import type { Grammar } from "./vocabulary-file";
@@ -19,10 +20,6 @@ export type NumberPhrase = {
 const STANDALONE_KINDS: Token["kind"][] = ["amount", "optionalAmount"];
 /** The kinds of token that end a phrase, and cannot start one. */
 const SUFFIX_KINDS: Token["kind"][] = ["unit", "optionalScale"];
-
-export function getSum(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function applyScale({ addends }: NumberPhrase, { value: scale, link }: Token): number[] | null {
   // A connector joins "half a million", but not "between two and a hundred".

@@ -1,4 +1,5 @@
-import { getSum, groupNumberPhrases, type NumberPhrase } from "./number-phrases";
+import { getSum } from "../../statistics";
+import { groupNumberPhrases, type NumberPhrase } from "./number-phrases";
 import { parseNumeral, type Numeral, type Value } from "./numerals";
 import type { Unit } from "./terms";
 import type { Token } from "./tokens";

@@ -1,6 +1,6 @@
 import { findMainScript, splitWords } from "../../detection/scripts";
+import { getSum } from "../../statistics";
 import { getAspectRatio, isBodyText, type TextLine } from "../ocr/line-region";
-import { getSum } from "../ocr/statistics";
 import { findOffset, type Row } from "./rows";
 
 /** The distance between the middles of a paragraph's lines, in line heights. */

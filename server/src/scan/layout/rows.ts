@@ -1,6 +1,7 @@
 import { NUMBER_MASK } from "@lehja/contract";
 
 import { isInScript } from "../../detection/scripts";
+import { getQuantile } from "../../statistics";
 import {
   getAspectRatio,
   getCurveOffset,
@@ -10,7 +11,6 @@ import {
   type Point,
   type TextLine,
 } from "../ocr/line-region";
-import { getQuantile } from "../ocr/statistics";
 
 /** `isTableRow` is true for an item that was joined to its price or quantity. */
 export type Row = TextLine & { isTableRow?: boolean };

@@ -1,7 +1,7 @@
 import type { Mat, Rect } from "@techstark/opencv-js";
 
+import { getQuantile } from "../../statistics";
 import { cv } from "./opencv";
-import { getQuantile } from "./statistics";
 
 // Sizes are in pixels of a line image.
 

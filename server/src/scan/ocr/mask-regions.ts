@@ -1,8 +1,8 @@
 import type { Mat } from "@techstark/opencv-js";
 
+import { getQuantile } from "../../statistics";
 import { getBounds, toFramePoint, type Frame, type LineRegion, type Point } from "./line-region";
 import { cv } from "./opencv";
-import { getQuantile } from "./statistics";
 
 /** A connected area of the detector's mask. It covers only the middle of its line. */
 type Contour = Frame & { points: Point[]; area: number; isElongated: boolean };

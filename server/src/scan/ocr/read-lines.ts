@@ -1,5 +1,6 @@
 import { DETECT } from "@lehja/contract";
 
+import { getMean } from "../../statistics";
 import { rereadBengaliNumbers } from "./bengali-numbers";
 import { readCleanLines } from "./body-text";
 import { checkFractions } from "./fractions";
@@ -23,7 +24,6 @@ import {
 import type { UnreadText } from "./ocr-task";
 import { restoreRupeeSigns } from "./rupee-signs";
 import { findUnexpectedModel, getExpectedModels } from "./script-selection";
-import { getMean } from "./statistics";
 import { joinTokens } from "./tokens";
 import { markUncertainDigits, maskUncertainNumbers } from "./uncertain-numbers";
 

@@ -1,5 +1,6 @@
 import { loadLanguageDetector } from "../../detection/language-detector";
 import { ApiError } from "../../http/api-error";
+import { getSum } from "../../statistics";
 import { decodeImage } from "../image-file";
 import { groupBlocks } from "../layout/group-blocks";
 import { loadLineDetector, type LineDetector } from "./line-detector";
@@ -9,7 +10,6 @@ import type { ImageText, OcrResult, OcrTask } from "./ocr-task";
 import { toMat } from "./opencv";
 import { loadPaddleRecognizer } from "./paddle-recognizer";
 import { readLines } from "./read-lines";
-import { getSum } from "./statistics";
 import { startTesseractPool } from "./tesseract-pool";
 
 type Models = Recognizers & { detectLines: LineDetector };

@@ -1,9 +1,9 @@
 import { DETECT, getBaseTag, getLanguage } from "@lehja/contract";
 
+import { getSum } from "../../statistics";
 import { readWithModel, RELIABLE_SCORE, type Line, type ReadingContext } from "./line-reading";
 import { getAspectRatio } from "./line-region";
 import type { OcrLanguages } from "./ocr-task";
-import { getSum } from "./statistics";
 import { findTesseractModel, SCRIPT_MODELS, type TesseractModel } from "./tesseract-models";
 import { joinTokens } from "./tokens";
 

@@ -1,4 +1,4 @@
-import { getMean } from "./statistics";
+import { getMean } from "../../statistics";
 
 /** A character or word that a recognizer read. A line is a list of tokens in logical order. */
 export type Token = {
