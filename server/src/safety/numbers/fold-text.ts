@@ -1,3 +1,5 @@
+import { toAsciiDigits } from "@lehja/contract";
+
 const DIGIT_PATTERN = /\p{Nd}/u;
 
 /** Characters that writers use interchangeably, and that Unicode normalisation keeps apart. */
@@ -23,18 +25,9 @@ const FOLDABLE_PATTERN = new RegExp(
   "gu",
 );
 
-/** Unicode encodes the digits of each script as ten consecutive code points, from zero. */
-function getDigitValue(digit: string): number {
-  let value = 0;
-  while (DIGIT_PATTERN.test(String.fromCharCode(digit.charCodeAt(0) - value - 1))) {
-    value++;
-  }
-  return value;
-}
-
 function foldCharacter(character: string): string {
   if (DIGIT_PATTERN.test(character)) {
-    return String(getDigitValue(character));
+    return toAsciiDigits(character);
   }
   return REPLACEMENTS[character] ?? character.normalize("NFKD").charAt(0);
 }
