@@ -52,3 +52,15 @@ export function isAllergen(category: string | undefined): category is Allergen {
 export function isMismatchFlag(flag: Flag): flag is Flag & { category: MismatchCategory } {
   return MISMATCH_CATEGORIES.some((category) => category === flag.category);
 }
+
+/** Keeps the first of the flags that share a kind, a category and a span. */
+export function dropDuplicateFlags(flags: Flag[]): Flag[] {
+  const flagsByKey = new Map<string, Flag>();
+  for (const flag of flags) {
+    const key = `${flag.kind} ${flag.category} ${flag.span}`;
+    if (!flagsByKey.has(key)) {
+      flagsByKey.set(key, flag);
+    }
+  }
+  return [...flagsByKey.values()];
+}

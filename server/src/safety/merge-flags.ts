@@ -1,16 +1,4 @@
-import { isMismatchFlag, type Flag } from "@lehja/contract";
-
-/** Keeps the first of the flags that share a kind, a category and a span. */
-export function dropDuplicateFlags(flags: Flag[]): Flag[] {
-  const flagsByKey = new Map<string, Flag>();
-  for (const flag of flags) {
-    const key = `${flag.kind} ${flag.category} ${flag.span}`;
-    if (!flagsByKey.has(key)) {
-      flagsByKey.set(key, flag);
-    }
-  }
-  return [...flagsByKey.values()];
-}
+import { dropDuplicateFlags, isMismatchFlag, type Flag } from "@lehja/contract";
 
 /** Returns true if `modelFlag` reports what `checkedFlag` does, about the same words. */
 function repeatsFlag(modelFlag: Flag, checkedFlag: Flag): boolean {

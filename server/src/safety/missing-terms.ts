@@ -1,9 +1,15 @@
-import { ALLERGENS, getBaseTag, hasLexicon, type Flag, type Mode } from "@lehja/contract";
+import {
+  ALLERGENS,
+  dropDuplicateFlags,
+  getBaseTag,
+  hasLexicon,
+  type Flag,
+  type Mode,
+} from "@lehja/contract";
 
 import { hasAllergyDenial, isAffirmative } from "./allergy-denial";
 import { findTerms, type TermMatch } from "./lexicon/find-terms";
 import { MEDICAL_ALLERGENS, getBaseCategory } from "./lexicon/lexicon-file";
-import { dropDuplicateFlags } from "./merge-flags";
 import { getSentenceIndexes, splitSentences } from "./sentences";
 import { getFlaggedCategories } from "./term-flags";
 import type { TextPair } from "./text-pair";

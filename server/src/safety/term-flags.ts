@@ -1,5 +1,6 @@
 import {
   ALLERGENS,
+  dropDuplicateFlags,
   isAllergen,
   isSafetyMode,
   type Allergen,
@@ -9,7 +10,6 @@ import {
 
 import { findTerms, type TermMatch } from "./lexicon/find-terms";
 import { getBaseCategory } from "./lexicon/lexicon-file";
-import { dropDuplicateFlags } from "./merge-flags";
 import type { TextPair } from "./text-pair";
 
 export const CRITICAL_CATEGORIES = ["dosage", "allergy", "danger", "urgency"] as const;

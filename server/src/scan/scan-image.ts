@@ -62,8 +62,11 @@ export async function scanImage(
     sourceLang,
     targetLang,
   );
-  const omittedFlags = omittedBlocks.map((block) => flagBlock(block, []));
-  const uncertainFlags = uncertainReadings.map((text) => flagUncertainReading(text, sourceLang));
+  const notes = [
+    ...flaggedBlocks.flatMap((block) => block.notes),
+    ...omittedBlocks.flatMap((block) => flagBlock(block, []).notes),
+    ...uncertainReadings.flatMap((text) => flagUncertainReading(text, sourceLang)),
+  ];
   const isUnchanged = flaggedBlocks.every(
     ({ sourceText, targetText }) => targetText === sourceText,
   );
@@ -76,7 +79,7 @@ export async function scanImage(
       bbox,
       flags,
     })),
-    sceneNotes: collectSceneNotes([...flaggedBlocks, ...omittedFlags, ...uncertainFlags]),
+    sceneNotes: collectSceneNotes(notes),
     omittedBlockCount: omittedBlocks.length,
     hasUnreadText,
   };

@@ -1,6 +1,6 @@
-import { isAllergen, type Flag } from "@lehja/contract";
+import { dropDuplicateFlags, isAllergen, type Flag } from "@lehja/contract";
 
-import { dropDuplicateFlags, mergeFlags } from "../safety/merge-flags";
+import { mergeFlags } from "../safety/merge-flags";
 import { findScanFlags } from "../safety/term-flags";
 import type { ReviewedBlock } from "./block-review";
 
@@ -67,16 +67,13 @@ export function flagBlock(block: FlaggableBlock, allModelNotes: Flag[]): BlockFl
 }
 
 /** Returns the allergens and dangers in `text`, but no dose, since its number may be misread. */
-export function flagUncertainReading(text: string, lang: string): BlockFlags {
-  const notes = findScanFlags(text, lang).filter(
-    ({ kind }) => kind === "allergen" || kind === "warning",
-  );
-  return { flags: [], notes };
+export function flagUncertainReading(text: string, lang: string): Flag[] {
+  return findScanFlags(text, lang).filter(({ kind }) => kind === "allergen" || kind === "warning");
 }
 
 /** Returns warnings and doses, then each allergen once, then dishes. */
-export function collectSceneNotes(blockFlags: BlockFlags[]): Flag[] {
-  const notes = dropDuplicateFlags(blockFlags.flatMap((block) => block.notes));
+export function collectSceneNotes(allNotes: Flag[]): Flag[] {
+  const notes = dropDuplicateFlags(allNotes);
   return notes
     .filter(
       ({ category }, index) =>

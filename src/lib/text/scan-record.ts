@@ -1,4 +1,5 @@
 import {
+  dropDuplicateFlags,
   isMismatchFlag,
   PRO_MAX_LENGTH,
   sanitizeText,
@@ -63,10 +64,10 @@ function getRecordFlags(blocks: ScanBlock[], sceneNotes: Flag[]): Flag[] {
     ...sceneNotes,
     ...blockFlags,
   ];
-  const flagsByKey = new Map(
-    flagsByPriority.map((flag) => [`${flag.kind} ${flag.category} ${flag.span}`, flag]),
+  return takeValidPrefix(
+    dropDuplicateFlags(flagsByPriority),
+    (flags) => flagsSchema.safeParse(flags).success,
   );
-  return takeValidPrefix([...flagsByKey.values()], (flags) => flagsSchema.safeParse(flags).success);
 }
 
 /** Returns the texts and flags of one history item for `blocks`, within the limits that sync sets. */
