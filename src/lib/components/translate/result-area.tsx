@@ -1,10 +1,10 @@
 import { sanitizeText } from "@lehja/contract";
-import { useRef, type PropsWithChildren, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View, type LayoutChangeEvent } from "react-native";
 
 import { AppText } from "@/src/lib/components/app-text";
 import { Card } from "@/src/lib/components/card";
+import { FirstLayoutView } from "@/src/lib/components/first-layout-view";
 import { LoadingRow } from "@/src/lib/components/loading-row";
 import { useAppSelector } from "@/src/lib/hooks/use-store";
 
@@ -30,20 +30,6 @@ type Props = {
   onResultShown: (offsetY: number) => void;
 };
 
-/** Reports only its first layout. Later ones come from typing, which must not scroll the screen. */
-function ResultPosition({ onResultShown, children }: PropsWithChildren<Props>): ReactElement {
-  const hasReportedRef = useRef(false);
-
-  function handleLayout({ nativeEvent: { layout } }: LayoutChangeEvent): void {
-    if (!hasReportedRef.current) {
-      hasReportedRef.current = true;
-      onResultShown(layout.y);
-    }
-  }
-
-  return <View onLayout={handleLayout}>{children}</View>;
-}
-
 export function ResultArea({ onResultShown }: Props): ReactElement | null {
   const { t } = useTranslation();
   const { isLoading, failure, result } = useAppSelector((state) => state.translation);
@@ -62,9 +48,9 @@ export function ResultArea({ onResultShown }: Props): ReactElement | null {
     result && (
       <>
         <StaleSourceLabel sourceText={result.translation.sourceText} />
-        <ResultPosition key={result.translation.id} onResultShown={onResultShown}>
+        <FirstLayoutView key={result.translation.id} onFirstLayout={onResultShown}>
           <ResultCard {...result} />
-        </ResultPosition>
+        </FirstLayoutView>
       </>
     )
   );

@@ -1,8 +1,9 @@
-import { useRef, type ComponentRef, type PropsWithChildren, type ReactElement } from "react";
+import { useRef, type ComponentRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { ScrollView, StyleSheet } from "react-native";
 
 import { EmptyState } from "@/src/lib/components/empty-state";
+import { FirstLayoutView } from "@/src/lib/components/first-layout-view";
 import { OfflineNotice } from "@/src/lib/components/offline-notice";
 import { useLanguageName } from "@/src/lib/hooks/use-language-name";
 import { useAppSelector } from "@/src/lib/hooks/use-store";
@@ -11,22 +12,6 @@ import { SCREEN_PADDING, SECTION_GAP } from "@/src/lib/theme";
 
 import { TranscriptBubble, TurnBubble } from "./turn-bubble";
 import { TurnFailure } from "./turn-failure";
-
-type ItemProps = PropsWithChildren<{ onAppear: (offset: number) => void }>;
-
-/** Reports its vertical offset in the list once, when it is first laid out. */
-function ListItem({ onAppear, children }: ItemProps): ReactElement {
-  const hasAppearedRef = useRef(false);
-
-  function handleLayout({ nativeEvent }: LayoutChangeEvent): void {
-    if (!hasAppearedRef.current) {
-      hasAppearedRef.current = true;
-      onAppear(nativeEvent.layout.y);
-    }
-  }
-
-  return <View onLayout={handleLayout}>{children}</View>;
-}
 
 function VoiceIntroduction(): ReactElement {
   const { t } = useTranslation();
@@ -65,32 +50,32 @@ export function TurnList(): ReactElement {
   return (
     <ScrollView ref={scrollViewRef} contentContainerStyle={styles.content}>
       {turns.map((turn) => (
-        <ListItem key={turn.translation.id} onAppear={scrollToOffset}>
+        <FirstLayoutView key={turn.translation.id} onFirstLayout={scrollToOffset}>
           <TurnBubble turn={turn} />
-        </ListItem>
+        </FirstLayoutView>
       ))}
       {transcript && (
-        <ListItem onAppear={scrollToOffset}>
+        <FirstLayoutView onFirstLayout={scrollToOffset}>
           <TranscriptBubble
             transcript={transcript}
             isReply={isNextTurnReply(turns, transcript.detectedLang)}
           />
-        </ListItem>
+        </FirstLayoutView>
       )}
       {failure && (
-        <ListItem onAppear={scrollToOffset}>
+        <FirstLayoutView onFirstLayout={scrollToOffset}>
           <TurnFailure failure={failure} />
-        </ListItem>
+        </FirstLayoutView>
       )}
       {!canTranscribe && failure?.code !== "language_unsupported" && (
-        <ListItem onAppear={scrollToOffset}>
+        <FirstLayoutView onFirstLayout={scrollToOffset}>
           <TurnFailure failure={{ code: "language_unsupported" }} />
-        </ListItem>
+        </FirstLayoutView>
       )}
       {!isOnline && failure?.code !== "network" && (
-        <ListItem onAppear={scrollToOffset}>
+        <FirstLayoutView onFirstLayout={scrollToOffset}>
           <OfflineNotice />
-        </ListItem>
+        </FirstLayoutView>
       )}
     </ScrollView>
   );
