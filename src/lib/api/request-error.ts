@@ -24,3 +24,8 @@ export function toFailure(error: unknown): Failure {
     ? { code: error.code, ...error.details }
     : { code: "unexpected" };
 }
+
+/** Returns true if the server would have served the request on Pro. */
+export function isPlanRefusal(code: string): code is "quota_exceeded" | "pro_required" {
+  return code === "quota_exceeded" || code === "pro_required";
+}

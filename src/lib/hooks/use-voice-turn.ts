@@ -2,6 +2,7 @@ import { useAudioRecorder } from "expo-audio";
 import { router, useFocusEffect } from "expo-router";
 import { useCallback } from "react";
 
+import { isPlanRefusal } from "@/src/lib/api/request-error";
 import { runInBackground } from "@/src/lib/log";
 import { openPaywall, openPaywallOnRefusal } from "@/src/lib/navigation";
 import { RECORDING_OPTIONS } from "@/src/lib/services/microphone";
@@ -33,8 +34,8 @@ export function useRunTurn(): (turn: TurnThunk) => void {
   function handleFailure(failure: VoiceFailure | null): void {
     if (failure?.code === "text_too_long") {
       editTranscript();
-    } else if (failure?.code === "quota_exceeded" || failure?.code === "pro_required") {
-      openPaywallOnRefusal(failure);
+    } else if (failure && isPlanRefusal(failure.code)) {
+      openPaywallOnRefusal({ code: failure.code });
     }
   }
 

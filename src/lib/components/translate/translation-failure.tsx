@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
-import type { Failure } from "@/src/lib/api/request-error";
+import { isPlanRefusal, type Failure } from "@/src/lib/api/request-error";
 import { LanguageSheet } from "@/src/lib/components/languages/language-sheet";
 import { Notice } from "@/src/lib/components/notice";
 import { useFailureMessage } from "@/src/lib/hooks/use-failure-message";
@@ -24,7 +24,7 @@ export function TranslationFailure({ failure }: { failure: Failure }): ReactElem
   const { code, candidates = [] } = failure;
 
   const isCoveredByOfflineNotice = code === "network" && !isOnline;
-  const isResolvedByUpgrade = isPro && (code === "quota_exceeded" || code === "pro_required");
+  const isResolvedByUpgrade = isPro && isPlanRefusal(code);
   if (isCoveredByOfflineNotice || isResolvedByUpgrade) {
     return null;
   }

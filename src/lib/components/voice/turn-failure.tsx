@@ -3,6 +3,7 @@ import { router } from "expo-router";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 
+import { isPlanRefusal } from "@/src/lib/api/request-error";
 import { Notice } from "@/src/lib/components/notice";
 import { useFailureMessage } from "@/src/lib/hooks/use-failure-message";
 import { useLanguageName } from "@/src/lib/hooks/use-language-name";
@@ -40,7 +41,7 @@ export function TurnFailure({ failure }: { failure: VoiceFailure }): ReactElemen
       <Notice tone="danger" message={t("voice.failures.unavailable")} actions={[typeAction]} />
     );
   }
-  if (isPro && (failure.code === "quota_exceeded" || failure.code === "pro_required")) {
+  if (isPro && isPlanRefusal(failure.code)) {
     return <Notice message={t("paywall.unlocked")} actions={retryActions} />;
   }
   switch (failure.code) {
