@@ -96,7 +96,7 @@ describe("sign-in", () => {
     expect(await screen.findByText("Couldn't sign in, try again")).toBeOnTheScreen();
   });
 
-  test("adopts the guest's history", async () => {
+  test("assigns the guest's history to the account", async () => {
     const { email, userId } = await backend.createAccount({ plan: "free" });
     const { database } = await renderApp({ history });
     await openSignIn();

@@ -81,7 +81,7 @@ async function retryOnce<Result>(
   if (corrections.length === 0) {
     return first.result;
   }
-  // The first reply is usable, so it stands if the retry fails or is no better.
+  // The first reply is usable, so it is returned if the retry fails or is no better.
   const retry = await runAttempt(corrections).catch(() => first);
   const isRetryBetter = getPenalty(retry.problems) < getPenalty(first.problems);
   return "result" in retry && isRetryBetter ? retry.result : first.result;

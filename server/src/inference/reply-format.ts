@@ -27,7 +27,7 @@ const MALFORMED_REPLY: Problem = {
 };
 
 /**
- * Defines the JSON that a model must reply with. Call it once, at module level.
+ * Defines the JSON that a model must reply with.
  *
  * llama.cpp does not show the schema to the model, so the prompt must describe the fields. It drops
  * the grammar for a `maxLength` of 2,000 or more or a `\d` in a pattern, and ignores ranges on `number`.

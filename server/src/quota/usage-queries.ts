@@ -37,7 +37,7 @@ export async function deleteUsageRecord(database: Database, id: number): Promise
   await database.delete(usageRecords).where(eq(usageRecords.id, id));
 }
 
-/** Assigns the device's guest records of the day of `time` to the user, so a sign-in refills nothing. */
+/** Assigns the device's guest records of the day of `time` to the user, so a sign-in resets no quota. */
 export async function assignGuestUsage(
   database: Database | Transaction,
   { deviceId, userId }: { deviceId: string; userId: string },

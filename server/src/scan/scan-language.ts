@@ -16,7 +16,7 @@ export type ScanLanguage = {
   isSameLanguage: boolean;
 };
 
-/** Units and codes such as "mg" stand in Latin letters in every language. */
+/** Units and codes such as "mg" are written in Latin letters in every language. */
 const LATIN_ABBREVIATION = /^[A-Za-z]{1,3}$/;
 
 function hasScriptOf(text: string, tag: string): boolean {

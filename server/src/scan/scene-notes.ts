@@ -21,7 +21,7 @@ const RANK_BY_KIND: Record<Flag["kind"], number> = {
   dish: 2,
 };
 
-/** Returns the model's notes whose span stands in `block`. Only an allergen has a category. */
+/** Returns the model's notes whose span occurs in `block`. Only an allergen has a category. */
 function selectModelNotes({ sourceText, targetText }: FlaggableBlock, notes: Flag[]): Flag[] {
   return notes
     .filter(({ span }) => span !== "" && (targetText.includes(span) || sourceText.includes(span)))

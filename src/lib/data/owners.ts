@@ -10,7 +10,7 @@ export const RECORD_TABLES = ["translations", "tombstones"] as const;
 const OWNED_TABLES = [...RECORD_TABLES, "sync_cursors"];
 
 /** Assigns the guest's translations to `userId`. */
-export function adoptGuestRecords(database: Database, userId: string): Promise<void> {
+export function assignGuestRecords(database: Database, userId: string): Promise<void> {
   return database.runTransaction(async (transaction) => {
     await transaction.runStatement("UPDATE translations SET ownerId = ? WHERE ownerId = ?", [
       userId,
@@ -22,7 +22,7 @@ export function adoptGuestRecords(database: Database, userId: string): Promise<v
 }
 
 /** Assigns the records of `previousUserId`, which the server has lost, to `userId` for upload. */
-export function adoptLostAccountRecords(
+export function assignLostAccountRecords(
   database: Database,
   previousUserId: string,
   userId: string,

@@ -1,6 +1,6 @@
 import { FREE_MODE, type Account } from "@lehja/contract";
 
-import { adoptGuestRecords, adoptLostAccountRecords } from "@/src/lib/data/owners";
+import { assignGuestRecords, assignLostAccountRecords } from "@/src/lib/data/owners";
 import { runInBackground } from "@/src/lib/log";
 import { hideToast } from "@/src/lib/toast";
 
@@ -20,7 +20,7 @@ function clearUserState(): AppThunk<void> {
   };
 }
 
-/** Stores an account from the server. A user who is new to the app's state adopts the guest's records. */
+/** Stores an account from the server. If its user is new to the state, assigns the guest's records to it. */
 export function applyAccount(account: Account): AppThunk {
   return async (dispatch, getState, { database }) => {
     const previousUser = getState().account.user;
@@ -30,10 +30,10 @@ export function applyAccount(account: Account): AppThunk {
       return;
     }
 
-    await adoptGuestRecords(database, newUser.id);
+    await assignGuestRecords(database, newUser.id);
     if (previousUser?.email === newUser.email) {
       // The server was restored from a backup that is older than this account.
-      await adoptLostAccountRecords(database, previousUser.id, newUser.id);
+      await assignLostAccountRecords(database, previousUser.id, newUser.id);
     }
     if (previousUser !== null) {
       // The previous user's session expired without a sign-out.

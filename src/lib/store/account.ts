@@ -95,7 +95,7 @@ export function selectIsEntitlementStale(state: RootState): boolean {
 
 /**
  * Returns true if `deadline`, a future time in the server's last answer, has passed. If the phone's
- * clock was past it even then, that clock is ahead, and the answer stands.
+ * clock was past it even then, that clock is ahead, and the answer still applies.
  */
 function hasDeadlinePassed({ account, device }: RootState, deadline: number): boolean {
   return account.checkedAt < deadline && deadline <= device.currentTime;

@@ -10,7 +10,7 @@ import {
 export type SceneNote = {
   flag: Flag;
   spans: string[];
-  /** Undefined if the flag stands in text that the scan left out. */
+  /** Undefined if the flag occurs in text that the scan left out. */
   block: ScanBlock | undefined;
   isOnAllergyList: boolean;
   /** How many more blocks name the same allergen. Naming only `block` would imply that they do not. */

@@ -3,7 +3,7 @@ import { getConfidence, joinTokens } from "./tokens";
 
 const BENGALI_DIGIT = /[০-৯]/;
 /** PaddleOCR reads ৪ (4) as 8 and ৮ (8) as b. The Devanagari model reads ৭ (7) as १ (1). */
-const LOOKALIKE_DIGIT = /[8b०-९]/;
+const HOMOGLYPH_DIGIT = /[8b०-९]/;
 /** A possible currency sign, then no letter except those that Bengali digits are read as. */
 const POSSIBLE_NUMBER = /^.?[\P{L}bqoO]+$/u;
 
@@ -21,7 +21,7 @@ export async function rereadBengaliNumbers(
   return context.tesseractPool.mapItems(lines, async (line, recognize) => {
     context.throwIfCancelled();
     const text = joinTokens(line.tokens);
-    if (!POSSIBLE_NUMBER.test(text) || !LOOKALIKE_DIGIT.test(text)) {
+    if (!POSSIBLE_NUMBER.test(text) || !HOMOGLYPH_DIGIT.test(text)) {
       return line;
     }
     const tokens = await recognize(line.image, model);

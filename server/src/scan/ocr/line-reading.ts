@@ -42,7 +42,7 @@ export const RELIABLE_SCORE = 0.8;
 /** Models are tried in order of likelihood, so a later one must score higher by this much. */
 const MIN_MODEL_CHANGE_GAIN = 0.15;
 const MAX_UNREAD_COLUMN_COUNT = LINE_HEIGHT / 4;
-/** PaddleOCR scores well while it skips such a letter or writes a lookalike: P for Р, 力 for カ. */
+/** PaddleOCR scores well while it skips such a letter or writes a homoglyph: P for Р, 力 for カ. */
 const LETTER_UNKNOWN_TO_PADDLE = /[^\P{L}\p{sc=Latin}\p{sc=Han}]/u;
 
 /** PaddleOCR skips the letters that it does not know, so their ink lies outside its characters. */

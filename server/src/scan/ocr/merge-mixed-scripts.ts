@@ -28,7 +28,7 @@ export function isDistinctlyLatin(text: string): boolean {
   return DISTINCTLY_LATIN_LETTER.test(text) && !CYRILLIC_CASE_PATTERN.test(text);
 }
 
-/** PaddleOCR is confident of lookalikes too: "3" for Bengali ও, and "PECTOPAH" for РЕСТОРАН. */
+/** PaddleOCR is confident of homoglyphs too: "3" for Bengali ও, and "PECTOPAH" for РЕСТОРАН. */
 function isPaddleBetter(paddleWord: Token, tesseractWords: Token[]): boolean {
   const text = joinTokens(tesseractWords);
   if (!ASCII_TEXT.test(paddleWord.text) || text.includes(paddleWord.text)) {

@@ -16,7 +16,7 @@ export type TextBlock = { text: string; bbox: BoundingBox };
 export type UnreadText = {
   /** True if a line of text was left out because it could not be read reliably. */
   hasUnreadText: boolean;
-  /** The readings of such lines that may be partly correct. They are searched, but never shown. */
+  /** The readings of such lines that may be partly correct. They are only searched for notes. */
   uncertainReadings: string[];
 };
 

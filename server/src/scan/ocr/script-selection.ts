@@ -7,9 +7,9 @@ import type { OcrLanguages } from "./ocr-task";
 import { findTesseractModel, SCRIPT_MODELS, type TesseractModel } from "./tesseract-models";
 import { joinTokens } from "./tokens";
 
-const MAX_POOR_SCORE = 0.7;
-/** Other scripts are tried if this share of the text's area reads poorly. */
-const MIN_POOR_AREA_SHARE = 0.25;
+const LOW_SCORE_THRESHOLD = 0.7;
+/** Other scripts are tried if this share of the text's area has a low score. */
+const MIN_LOW_SCORE_AREA_SHARE = 0.25;
 const SAMPLE_LINE_COUNT = 2;
 /** Some model reads any one or two shapes with confidence. */
 const MIN_SAMPLE_LENGTH = 3;
@@ -46,20 +46,20 @@ function getGain(line: Line, reading: Line): number {
   return isEvidence ? reading.score - line.score : 0;
 }
 
-/** If much of the text reads poorly, returns the model of the script that reads a sample best. */
+/** If much of the text has a low score, returns the model of the script that reads a sample best. */
 export async function findUnexpectedModel(
   context: ReadingContext,
   lines: Line[],
 ): Promise<TesseractModel | undefined> {
-  const poorLines = lines.filter(
+  const lowScoreLines = lines.filter(
     ({ region, score }) =>
-      score < MAX_POOR_SCORE && getAspectRatio(region) >= MIN_SAMPLE_ASPECT_RATIO,
+      score < LOW_SCORE_THRESHOLD && getAspectRatio(region) >= MIN_SAMPLE_ASPECT_RATIO,
   );
-  if (getSum(poorLines.map(getArea)) <= MIN_POOR_AREA_SHARE * getSum(lines.map(getArea))) {
+  if (getSum(lowScoreLines.map(getArea)) <= MIN_LOW_SCORE_AREA_SHARE * getSum(lines.map(getArea))) {
     return undefined;
   }
 
-  const sample = poorLines.sort((a, b) => getArea(b) - getArea(a)).slice(0, SAMPLE_LINE_COUNT);
+  const sample = lowScoreLines.sort((a, b) => getArea(b) - getArea(a)).slice(0, SAMPLE_LINE_COUNT);
   const expectedScripts = getExpectedModels(context.languages).map(({ script }) => script);
   const models = SCRIPT_MODELS.filter(
     ({ script }) => script !== "Latn" && !expectedScripts.includes(script),

@@ -14,7 +14,7 @@ import { Viewfinder } from "./viewfinder";
 
 type GalleryOfferProps = PropsWithChildren<{ title: string; message: string }>;
 
-/** `children` are the buttons that can bring the camera back. */
+/** `children` are the buttons that can re-enable the camera. */
 function GalleryOffer({ title, message, children }: GalleryOfferProps): ReactElement {
   const { t } = useTranslation();
   const { isBusy, importPhoto } = usePhotoSources();

@@ -4,7 +4,7 @@ import { StyleSheet, View, type ViewProps } from "react-native";
 
 import { CORNER_RADIUS, PALETTES } from "@/src/lib/theme";
 
-/** Photos stand on a dark backdrop in both themes. */
+/** A photo has a dark backdrop in both themes. */
 export const BACKDROP_COLOR = PALETTES.dark.surface;
 
 type ImageProps = { uri: string; contentFit?: ImageContentFit; isZoomable?: boolean };
