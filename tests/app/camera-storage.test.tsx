@@ -58,6 +58,29 @@ describe("the history item", () => {
     ]);
   });
 
+  test.each([{ hasUnreadText: true }, { omittedBlockCount: 1 }])(
+    "warns of missing text after a scan with %j",
+    async (response) => {
+      await renderApp();
+      await scanMenu(response);
+
+      await openTab("History");
+
+      expect(await screen.findByText(/Part of the original may be missing/)).toBeOnTheScreen();
+    },
+  );
+
+  test("does not pass its missing-text warning on to a starred block", async () => {
+    await renderApp();
+    await scanMenu({ hasUnreadText: true });
+    await starFirstBlock();
+
+    await openTab("Phrasebook");
+    await screen.findByRole("button", { name: /Tantanmen/ });
+
+    expect(screen.queryByText(/Part of the original may be missing/)).toBeNull();
+  });
+
   test("opens its full scan offline after a restart", async () => {
     const app = await renderApp();
     await scanMenu();

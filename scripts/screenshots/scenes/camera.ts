@@ -104,6 +104,19 @@ export const CAMERA_SCENES: Scene[] = [
     prepare: (context) => scanFixture(context, "cursive-prescription.jpg"),
   },
   {
+    name: "camera-unread-text-history",
+    async prepare(context) {
+      const { page, t, pressControl } = context;
+      await scanFixture(context, "cursive-prescription.jpg");
+      queueTranslations(context, "en", ["सनराइज़ फ़ैमिली क्लिनिक", "सोमवार से शनिवार खुला"]);
+      await pressControl("button", t("scan.pickTarget"));
+      await page.getByRole("radio", { name: /हिन्दी/ }).first().click();
+      await page.getByText("सोमवार से शनिवार खुला").first().waitFor();
+      await pressControl("tab", t("tabs.history"));
+      await page.getByText(t("flags.sentenceMissing")).waitFor();
+    },
+  },
+  {
     name: "camera-vertical-text",
     ...TRAVELLER,
     prepare(context) {

@@ -1,4 +1,4 @@
-import type { ScanBlock } from "@lehja/contract";
+import type { Flag, ScanBlock } from "@lehja/contract";
 
 import {
   deleteScan,
@@ -14,10 +14,19 @@ import type { ScanResult } from "./camera";
 import { editTranslation, saveTranslation, type TranslationContent } from "./records";
 import type { AppThunk } from "./types";
 
+/** As a mismatch, its warning is shown, shared and synced with the history item. */
+const OMITTED_TEXT_FLAG: Flag = {
+  kind: "critical",
+  category: "sentence_missing",
+  span: "",
+  message: "The scan left out some of the image's text.",
+};
+
 function toTranslationContent(scan: CameraScan): TranslationContent {
   const { sourceLang, detected, targetLang, mode, blocks, sceneNotes } = scan;
+  const isIncomplete = scan.hasUnreadText || scan.omittedBlockCount > 0;
   return {
-    ...getRecordFields(blocks, sceneNotes),
+    ...getRecordFields(blocks, isIncomplete ? [OMITTED_TEXT_FLAG, ...sceneNotes] : sceneNotes),
     sourceLang,
     detected,
     targetLang,
@@ -57,7 +66,13 @@ export function saveScan(scan: CameraScan, photoUri: string): AppThunk<Promise<S
 /** Stars `block` as a translation of its own, or removes its star. Rejects if SQLite refuses. */
 export function toggleBlockStar(scan: CameraScan, block: ScanBlock): AppThunk {
   return async (dispatch, getState, { database }) => {
-    const blockScan = { ...scan, blocks: [block], sceneNotes: [] };
+    const blockScan = {
+      ...scan,
+      blocks: [block],
+      sceneNotes: [],
+      omittedBlockCount: 0,
+      hasUnreadText: false,
+    };
     const [stored] = await findBlockTranslations(database, selectOwnerId(getState()), blockScan);
     if (stored) {
       await dispatch(editTranslation(stored.id, { starred: !stored.starred }));
